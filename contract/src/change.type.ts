@@ -1,0 +1,63 @@
+import type { ErrorDetail } from './api.type';
+import type { EventRecord } from './event.type';
+import type { Post } from './post.type';
+
+/** A row that is deleted, or that this client may no longer see. */
+export interface Removed {
+  id: string;
+  removed: true;
+}
+
+export interface RowChange<Type extends string, Row> {
+  type: Type;
+  stamp: number;
+  data: Row | Removed;
+}
+
+/** Oldest first. While `more` is true, ask again from `stamp`. */
+export interface ChangesReply<Change> {
+  items: Change[];
+  stamp: number;
+  more: boolean;
+}
+
+export interface Colleague {
+  userId: string;
+  name: string;
+  editingPostId: string | null;
+}
+
+export interface Presence {
+  eventId: string;
+  liveViewers: number;
+  members: Colleague[];
+  /** Only on an organisation's socket, where it shows that something in the event has changed. */
+  latestStamp?: number;
+}
+
+export type StoredChange =
+  RowChange<'event.updated', EventRecord> | RowChange<'post.updated', Post>;
+
+/** Changes that are not stored, so have no stamp and are never caught up on. */
+export type Notice =
+  { type: 'presence'; data: Presence } | { type: 'ready' } | { type: 'reset' };
+
+/** What a console may send, by type. */
+export interface SocketRequests {
+  ping: undefined;
+  presence: { editingPostId: string | null };
+}
+
+export interface SocketAnswer {
+  type: 'answer';
+  requestId: string | number | null;
+  ok: boolean;
+  data?: unknown;
+  error?: ErrorDetail & { status: number };
+}
+
+/** Each frame from a socket is a JSON array of these. */
+export type ConsoleChange = StoredChange | Notice | SocketAnswer;
+
+/** A refused socket is accepted and then closed with this plus the HTTP status, since a failed handshake tells a client nothing. */
+export const SOCKET_CLOSE_BASE = 4000;

@@ -1,0 +1,26 @@
+import type { EventRecord } from './event.type';
+import { REOPEN_HOURS } from './limits';
+import { HOUR } from './time';
+
+export const DEFAULT_THEME_COLOR = '#1F7A75';
+
+export function canReopen(
+  event: Pick<EventRecord, 'status' | 'endedAt'>,
+  now: number,
+): boolean {
+  return (
+    event.status === 'ended' &&
+    event.endedAt !== null &&
+    now - Date.parse(event.endedAt) <= REOPEN_HOURS * HOUR
+  );
+}
+
+export function endsAfterStart({
+  startsAt,
+  endsAt,
+}: {
+  startsAt: string;
+  endsAt?: string | null;
+}): boolean {
+  return !endsAt || Date.parse(endsAt) > Date.parse(startsAt);
+}

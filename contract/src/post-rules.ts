@@ -1,0 +1,35 @@
+import type { Post } from './post.type';
+import { may, type Role } from './roles';
+import { MINUTE } from './time';
+
+/** When a post that arrived over two minutes late was filed; null for any other. */
+export function filedLateAt({
+  createdAt,
+  publishedAt,
+}: Pick<Post, 'createdAt' | 'publishedAt'>): string | null {
+  return publishedAt &&
+    Date.parse(publishedAt) - Date.parse(createdAt) > 2 * MINUTE
+    ? createdAt
+    : null;
+}
+
+export function mayEditPost(
+  member: { userId: string; role: Role },
+  post: Pick<Post, 'authorId' | 'origin'>,
+): boolean {
+  return (
+    may(member.role, 'posts.write') ||
+    (post.origin === 'incident' && post.authorId === member.userId)
+  );
+}
+
+/** The query parameter that names one post on the publisher's page or the hosted one. */
+export const POST_PARAMETER = 'pressrow-post';
+
+export function postLink(
+  event: { pageUrl: string | null; hostedUrl: string },
+  postId: string,
+): string {
+  const page = (event.pageUrl ?? event.hostedUrl).replace(/#.*/, '');
+  return `${page}${page.includes('?') ? '&' : '?'}${POST_PARAMETER}=${postId}`;
+}

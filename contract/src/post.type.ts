@@ -1,0 +1,72 @@
+import type { ErrorBody, StampedPage } from './api.type';
+import type { PostMedia, PostMediaInput } from './media.type';
+
+export const CROSS_POST_NETWORKS = ['twitter', 'facebook'] as const;
+export type CrossPostNetwork = (typeof CROSS_POST_NETWORKS)[number];
+export type CrossPostChoice = Record<CrossPostNetwork, boolean>;
+
+/** How a post came to be. */
+export type PostOrigin =
+  'written' | 'curated' | 'auto-post' | 'incident' | 'message';
+
+export interface Post {
+  id: string;
+  eventId: string;
+  /** Null when the server made the post by itself. */
+  authorId: string | null;
+  authorName: string | null;
+  clientId: string;
+  origin: PostOrigin;
+  headline: string | null;
+  body: string;
+  /** The speaker, when the body is a quotation. */
+  quoteBy: string | null;
+  correction: string | null;
+  media: PostMedia[];
+  pinned: boolean;
+  keyMoment: boolean;
+  /** Queued and failed posts exist only in a device's outbox. */
+  state: 'draft' | 'published';
+  crossPost: CrossPostChoice;
+  version: number;
+  /** When it was filed, by the author's clock. */
+  createdAt: string;
+  publishedAt: string | null;
+  /** The last edit that readers could see. */
+  editedAt: string | null;
+  updatedAt: string;
+  stamp: number;
+  /** Its place in the timeline: the stamp at which it was published or, for a draft, saved. */
+  position: number;
+}
+
+export interface PostFields {
+  body?: string;
+  headline?: string | null;
+  quoteBy?: string | null;
+  media?: PostMediaInput[];
+  pinned?: boolean;
+  keyMoment?: boolean;
+  crossPost?: Partial<CrossPostChoice>;
+  state?: Post['state'];
+}
+
+export interface NewPost extends PostFields {
+  clientId: string;
+  createdAt?: string;
+}
+
+export interface PostEdit extends PostFields {
+  version: number;
+  editId?: string;
+  correction?: string | null;
+}
+
+export interface StaleEditBody extends ErrorBody {
+  current: Post;
+}
+
+/** The timeline's first page also holds every pinned post; later pages and searches hold none. */
+export interface PostPage extends StampedPage<Post> {
+  pinned: Post[];
+}

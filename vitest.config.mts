@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { tsconfigPaths: true },
+  test: {
+    // Jest takes the app's .test.tsx files, and Playwright the .spec.ts ones.
+    include: ['{contract,server,embed,src,test,dev,bench}/**/*.test.ts'],
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    // Each worker runs up to two servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+  },
+});
