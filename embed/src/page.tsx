@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { DEFAULT_THEME_COLOR } from '@pressrow/contract/event-rules';
 import type { Liveblog, PublicEvent } from '@pressrow/contract/public.type';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { DEFAULT_THEME_COLOR } from '@pressrow/contract/event-rules';
 import { POST_PARAMETER } from '@pressrow/contract/post-rules';

@@ -1,4 +1,4 @@
-import { catchUp, changesOf } from '@pressrow/contract/catch-up';
+import { changesOf } from '@pressrow/contract/catch-up';
 import { isRemoved } from '@pressrow/contract/live-list';
 import type {
   Liveblog,
@@ -41,6 +41,7 @@ export function createFeed(url: string, since?: number): Feed {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let attempt = 0;
+  let wasRefused = false;
 
   async function get<Reply>(path: string): Promise<Reply> {
     const reply = await fetch(url + path, {
@@ -79,29 +80,31 @@ export function createFeed(url: string, since?: number): Feed {
     );
   }
 
-  function deliver(changes: PublicChange[]): void {
-    if (changesOf(changes, 'event.updated').some(({ data }) => isRemoved(data)))
+  function receive(frame: StreamChange[]): void {
+    const changes = frame.filter(change => change.type !== 'reset');
+    if (changes.length < frame.length) {
+      stamp = undefined;
+      connect();
+    } else if (
+      changesOf(changes, 'event.updated').some(change => isRemoved(change.data))
+    ) {
       giveUp();
-    else listeners.forEach(listener => listener.changes?.(changes));
+    } else {
+      stamp = changes.at(-1)?.stamp ?? stamp;
+      listeners.forEach(listener => listener.changes?.(changes));
+    }
   }
 
   function openStream(): void {
     stream = new EventSource(`${url}/stream?since=${stamp}`);
-    stream.onerror = retryLater;
+    stream.onmessage = message => receive(JSON.parse(message.data));
     stream.onopen = () => {
       failures = 0;
       report('fine');
     };
-    stream.onmessage = ({ data }) => {
-      const frame: StreamChange[] = JSON.parse(data);
-      const changes = frame.filter(change => change.type !== 'reset');
-      if (changes.length < frame.length) {
-        stamp = undefined;
-        connect();
-      } else {
-        stamp = changes.at(-1)?.stamp ?? stamp;
-        deliver(changes);
-      }
+    stream.onerror = () => {
+      wasRefused = stream?.readyState === EventSource.CLOSED;
+      retryLater();
     };
   }
 
@@ -109,23 +112,17 @@ export function createFeed(url: string, since?: number): Feed {
     disconnect();
     const mine = attempt;
     try {
-      // The stream would replay these too, but its failures can't tell a deleted liveblog from lost signal.
-      if (stream && stamp !== undefined && !document.hidden) {
-        const missed = await catchUp<PublicChange>(stamp, from =>
-          get(`/changes?since=${from}`),
-        );
-        if (mine !== attempt) return;
-        stamp = missed?.stamp;
-        if (missed) deliver(missed.items);
-      }
-      if (mine === attempt && stamp === undefined) {
+      // A refused stream doesn't say why, so the first page is asked whether the liveblog is gone.
+      if (stamp === undefined || wasRefused) {
         const liveblog = await get<Liveblog>('');
         if (mine !== attempt) return;
-        stamp = liveblog.stamp;
-        listeners.forEach(listener => listener.reset?.(liveblog));
+        if (stamp === undefined)
+          listeners.forEach(listener => listener.reset?.(liveblog));
+        stamp ??= liveblog.stamp;
+        wasRefused = false;
       }
       // Browsers allow six HTTP/1.1 connections to a server, over all their tabs.
-      if (mine === attempt && !document.hidden) openStream();
+      if (document.visibilityState !== 'hidden') openStream();
     } catch (error) {
       if (mine !== attempt) return;
       if (isNotFound(error)) giveUp();

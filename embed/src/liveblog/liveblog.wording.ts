@@ -12,14 +12,14 @@ export const liveblogWording = {
     'Beginn: {}',
   ],
   empty: [
-    'No posts yet. They will appear here.',
+    'New posts will appear here.',
     'Las publicaciones aparecerán aquí.',
     'As publicações aparecerão aqui.',
     'Les publications apparaîtront ici.',
     'Neue Beiträge erscheinen hier.',
   ],
   endedEmpty: [
-    'No posts were published.',
+    'There are no posts.',
     'No hay publicaciones.',
     'Não há publicações.',
     'Aucune publication.',
@@ -75,11 +75,11 @@ export const liveblogWording = {
     'Wird verbunden…',
   ],
   failed: [
-    'The posts could not be loaded.',
-    'No se pudieron cargar las publicaciones.',
-    'Não foi possível carregar as publicações.',
-    'Impossible de charger les publications.',
-    'Die Beiträge konnten nicht geladen werden.',
+    'Could not load posts.',
+    'No se pudo cargar.',
+    'Falha ao carregar.',
+    'Chargement impossible.',
+    'Beiträge nicht geladen.',
   ],
   retry: [
     'Try again',

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { PublicMedia, PublicPost } from '@pressrow/contract/public.type';
 import type { VNode } from 'preact';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { postLink } from '@pressrow/contract/post-rules';
 import type { PublicPost } from '@pressrow/contract/public.type';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { initials } from '@pressrow/contract/initials';
 import type { PublicPost } from '@pressrow/contract/public.type';

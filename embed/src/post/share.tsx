@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { PublicPost } from '@pressrow/contract/public.type';
 import { SECOND } from '@pressrow/contract/time';

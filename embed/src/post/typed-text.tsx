@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { textRuns } from '@pressrow/contract/text-runs';
 import type { VNode } from 'preact';
