@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from './button';
+
+/** Floats over the top of a list that holds still. Put it after the list, in the same view. */
+export function NewPill({
+  count,
+  onPress,
+}: {
+  count: number;
+  onPress(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-2 items-center"
+    >
+      <Button
+        size="small"
+        icon="arrow-up"
+        label={t('common.newCount', { count })}
+        className="shadow-md"
+        onPress={onPress}
+      />
+    </View>
+  );
+}

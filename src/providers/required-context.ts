@@ -1,0 +1,15 @@
+import { createContext, useContext, type Context } from 'react';
+
+/** A context, and a hook for it that throws outside its provider. */
+export function requiredContext<Value>(
+  name: string,
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  function useValue(): Value {
+    const value = useContext(context);
+    if (value === null)
+      throw new Error(`${name} is missing above this component`);
+    return value;
+  }
+  return [context, useValue];
+}

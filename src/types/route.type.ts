@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** What a mailed link holds. */
+export interface MailedCode {
+  code: string;
+  serverUrl: string;
+}
+
+export type TabRoutes = {
+  Events: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  MagicLink: { email?: string; mailed?: MailedCode };
+  AcceptInvite: { mailed?: MailedCode } | undefined;
+  Organisations: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  EventForm: { eventId: string } | undefined;
+  DeletedEvents: undefined;
+  Console: { eventId: string; tab?: string };
+};
+
+export type PageProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+/** For `useNavigation<Navigation>()`. */
+export type Navigation = PageProps<keyof StackRoutes>['navigation'];

@@ -1,0 +1,13 @@
+import type { FontAwesomeIconName } from '@react-native-vector-icons/fontawesome/static';
+
+export type IconName = FontAwesomeIconName;
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+export interface IconAction extends Action {
+  icon: IconName;
+  isDestructive?: boolean;
+}
