@@ -3,7 +3,7 @@
 import { postLink } from '@pressrow/contract/post-rules';
 import type { Liveblog, PublicPost } from '@pressrow/contract/public.type';
 import type { VNode } from 'preact';
-import { gist } from './post/gist';
+import { summarizePost } from './post/post-summary';
 
 /** What link previews, feed readers and search engines read. A link to one post previews that post. */
 export function PageHead({
@@ -14,7 +14,7 @@ export function PageHead({
   linkedPost?: PublicPost | null;
 }): VNode {
   const leads = linkedPost ? [linkedPost] : [...pinned, ...posts.items];
-  const description = leads.map(gist).find(Boolean) ?? event.publisher;
+  const description = leads.map(summarizePost).find(Boolean) ?? event.publisher;
   const photo = leads
     .flatMap(post => post.media)
     .find(item => item.kind === 'photo');

@@ -58,6 +58,8 @@ export function renderPage(
         <div class="sheet">
           <LiveblogView
             edition={editionOf(liveblog, options)}
+            language={liveblog.event.language}
+            locales={[]}
             signal="fine"
             hosted
           />

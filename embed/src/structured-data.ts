@@ -1,7 +1,7 @@
 import type { Page } from '@pressrow/contract/api.type';
 import { postLink } from '@pressrow/contract/post-rules';
 import type { PublicEvent, PublicPost } from '@pressrow/contract/public.type';
-import { gist } from './post/gist';
+import { getPostText, summarizePost } from './post/post-summary';
 
 /** JSON in which no text can close the script element that holds it. */
 export function jsonForScript(value: unknown): string {
@@ -40,8 +40,8 @@ export function liveBlogPosting({
     liveBlogUpdate: updates.map(post => ({
       '@type': 'BlogPosting',
       url: postLink(event, post.id),
-      headline: post.headline || gist(post) || event.title,
-      articleBody: post.body,
+      headline: post.headline || summarizePost(post) || event.title,
+      articleBody: getPostText(post),
       datePublished: post.publishedAt,
       dateModified: post.editedAt ?? post.publishedAt,
       author: post.authorName

@@ -52,13 +52,14 @@ export function mount(host: HTMLElement, url: string): () => void {
     served?.linkedId ? undefined : linkInAddress(),
   );
   let themeColor = DEFAULT_THEME_COLOR;
+  let language = document.documentElement.lang;
 
   function paint(): void {
     sheet.style.cssText = palette(themeColor, paperFor(host, sheet));
   }
 
   function draw(edition: Edition | undefined, signal: Signal): void {
-    themeColor = edition?.event.themeColor ?? themeColor;
+    if (edition) ({ themeColor, language } = edition.event);
     paint();
     holdStill(host, sheet, () =>
       render(
@@ -68,7 +69,7 @@ export function mount(host: HTMLElement, url: string): () => void {
           reading={reading}
           hosted={Boolean(served)}
           locales={navigator.languages}
-          pageLanguage={document.documentElement.lang}
+          language={language}
         />,
         sheet,
       ),

@@ -3,7 +3,7 @@
 import type { VNode } from 'preact';
 import { useWording } from '../language/language';
 import { Timestamp } from '../language/timestamp';
-import { gist } from '../post/gist';
+import { summarizePost } from '../post/post-summary';
 import { Permalink } from '../post/permalink';
 import { useLiveblog } from './context';
 import { liveblogWording } from './liveblog.wording';
@@ -20,7 +20,7 @@ export function KeyMoments(): VNode {
             <Permalink post={post} onFollow={() => reading?.goTo(post)}>
               <Timestamp at={post.publishedAt} />
               <span class="gist" dir="auto">
-                {gist(post)}
+                {summarizePost(post)}
               </span>
             </Permalink>
           </li>

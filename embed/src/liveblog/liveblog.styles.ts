@@ -12,8 +12,11 @@ export const liveblogStyles = /* css */ `
   }
   .title {
     font: 700 clamp(24px, 4.4cqw, 42px) / 1.15 var(--serif);
+    text-wrap: balance;
   }
-  .kicker {
+  .kicker,
+  .moments time {
+    display: block;
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;
@@ -55,7 +58,7 @@ export const liveblogStyles = /* css */ `
   .moments a {
     display: block;
     position: relative;
-    width: 200px;
+    width: 230px;
     padding: 10px 16px 0 0;
     border-top: 1px solid var(--line);
     color: var(--ink);
@@ -112,7 +115,6 @@ export const liveblogStyles = /* css */ `
       padding-left: 6px;
     }
     .moments a {
-      width: 230px;
       padding: 0 0 16px 16px;
       border-top: 0;
       border-left: 1px solid var(--line);

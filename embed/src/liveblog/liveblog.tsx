@@ -1,7 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
-import { useRef } from 'preact/hooks';
 import { LocaleContext, localeFor } from '../language/language';
 import type { Edition } from '../live/edition';
 import { LiveblogContext, type Shown } from './context';
@@ -11,23 +10,20 @@ import { Unavailable } from './unavailable';
 
 interface Props extends Omit<Shown, 'edition'> {
   edition?: Edition;
+  language: string;
   /** The reader's, most wanted first. */
-  locales?: readonly string[];
-  /** Used until the event's own language is known. */
-  pageLanguage?: string;
+  locales: readonly string[];
 }
 
 export function LiveblogView({
   edition,
-  locales = [],
-  pageLanguage = 'en',
+  language,
+  locales,
   ...shown
 }: Props): VNode {
-  const language = useRef(pageLanguage);
-  if (edition) language.current = edition.event.language;
   return (
-    <LocaleContext.Provider value={localeFor(language.current, locales)}>
-      <div class={shown.hosted ? 'hosted' : undefined} lang={language.current}>
+    <LocaleContext.Provider value={localeFor(language, locales)}>
+      <div class={shown.hosted ? 'hosted' : undefined} lang={language}>
         {edition ? (
           <LiveblogContext.Provider value={{ ...shown, edition }}>
             <Masthead />

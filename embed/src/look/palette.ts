@@ -40,9 +40,13 @@ export function palette(themeColor: string, paper: Colour): string {
   const theme = [1, 3, 5].map(at => parseInt(themeColor.slice(at, at + 2), 16));
   const ink = inkOn(paper);
   const tint = mix(mix(paper, ink, 0.02), theme, 0.06);
+  // The theme colour, moved towards the ink until it reads as text. Dark pages need more to look as clear.
   let accent = theme;
   for (let step = 1; step <= 20; step++)
-    if (Math.min(contrast(accent, tint), contrast(accent, paper)) < 4.6)
+    if (
+      Math.min(contrast(accent, tint), contrast(accent, paper)) <
+      (ink === WHITE ? 7 : 4.6)
+    )
       accent = mix(theme, ink, step / 20);
   return Object.entries({
     paper,

@@ -10,22 +10,19 @@ export const postStyles = /* css */ `
   }
   time b {
     color: var(--accent);
+    font-size: 14px;
   }
   .day {
     margin-left: 6px;
   }
-  .rail b {
-    font-size: 15px;
-  }
   .story {
     display: grid;
-    gap: 10px;
+    gap: 8px;
     grid-template-columns: 100%;
-    min-width: 0;
     padding-top: 6px;
   }
   .story::before {
-    top: 20px;
+    top: 19px;
     left: -6px;
   }
   :not(.key) > .story::before {
@@ -42,27 +39,15 @@ export const postStyles = /* css */ `
     border-top: 3px solid var(--accent);
   }
   .boxed .story::before {
-    display: none;
+    content: none;
   }
   .headline {
     font: 700 clamp(21px, 3.6cqw, 25px) / 1.2 var(--serif);
   }
   .byline {
-    display: flex;
-    align-items: center;
-    gap: 8px;
+    color: var(--muted);
     font-size: 14px;
     font-weight: 700;
-  }
-  .byline::before {
-    content: attr(data-initials);
-    flex: 0 0 28px;
-    border-radius: 50%;
-    background: var(--theme);
-    color: var(--on-theme);
-    font-size: 11px;
-    line-height: 28px;
-    text-align: center;
   }
   blockquote {
     padding-left: 16px;
@@ -99,8 +84,7 @@ export const postStyles = /* css */ `
     background: var(--tint);
     object-fit: cover;
   }
-  .whole img,
-  .whole video {
+  .media .whole * {
     object-fit: contain;
   }
   figcaption {
@@ -127,7 +111,7 @@ export const postStyles = /* css */ `
   @container (min-width: 520px) {
     .post {
       display: grid;
-      grid-template-columns: 104px 1fr;
+      grid-template-columns: 104px minmax(0, 1fr);
       margin-left: 0;
       padding-top: 0;
       padding-left: 0;
@@ -148,7 +132,7 @@ export const postStyles = /* css */ `
       font-size: 17px;
     }
     .story::before {
-      top: 24px;
+      top: 23px;
     }
   }
   @media (prefers-reduced-motion: no-preference) {
@@ -157,8 +141,7 @@ export const postStyles = /* css */ `
     }
   }
   @keyframes fresh {
-    0%,
-    60% {
+    0% {
       background: var(--tint);
     }
   }

@@ -1,6 +1,5 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { initials } from '@pressrow/contract/initials';
 import type { PublicPost } from '@pressrow/contract/public.type';
 import type { VNode } from 'preact';
 import { useClock } from '../language/clock';
@@ -50,7 +49,7 @@ export function Post({ post, boxed }: Props): VNode {
           as={hosted ? 'h2' : 'h3'}
         />
         {authorName && (
-          <p class="byline" data-initials={initials(authorName)}>
+          <p class="byline">
             <bdi>{authorName}</bdi>
           </p>
         )}
