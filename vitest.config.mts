@@ -7,6 +7,7 @@ export default defineConfig({
     include: ['{contract,server,embed,src,test,dev,bench}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000, interval: 20 } },
     // Each worker runs up to two servers, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
   },

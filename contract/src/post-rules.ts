@@ -1,17 +1,5 @@
 import type { Post } from './post.type';
 import { may, type Role } from './roles';
-import { MINUTE } from './time';
-
-/** When a post that arrived over two minutes late was filed; null for any other. */
-export function filedLateAt({
-  createdAt,
-  publishedAt,
-}: Pick<Post, 'createdAt' | 'publishedAt'>): string | null {
-  return publishedAt &&
-    Date.parse(publishedAt) - Date.parse(createdAt) > 2 * MINUTE
-    ? createdAt
-    : null;
-}
 
 export function mayEditPost(
   member: { userId: string; role: Role },

@@ -37,6 +37,7 @@ export const newPostSchema = Joi.object<NewPost>({
   ...postFields,
   clientId: callerKey.required(),
   createdAt: instant,
+  sentAt: instant,
 });
 
 export const postEditSchema = Joi.object<PostEdit>({

@@ -31,6 +31,8 @@ export interface Post {
   version: number;
   /** When it was filed, by the author's clock. */
   createdAt: string;
+  /** When it was written, by the server's clock. Null unless it arrived over two minutes later. */
+  filedAt: string | null;
   publishedAt: string | null;
   /** The last edit that readers could see. */
   editedAt: string | null;
@@ -54,6 +56,22 @@ export interface PostFields {
 export interface NewPost extends PostFields {
   clientId: string;
   createdAt?: string;
+  /** The time of this request, by the same clock as `createdAt`. */
+  sentAt?: string;
+}
+
+/** `removed` is set when a repeated `clientId` names a deleted post. */
+export type CreatedPost = Post & { removed?: true };
+
+/** A post's text at `version`, before an edit replaced it. */
+export interface PostRevision extends Pick<
+  Post,
+  'id' | 'version' | 'position' | 'headline' | 'body' | 'quoteBy' | 'correction'
+> {
+  captions: string[];
+  /** Null when the server made the edit. */
+  replacedByName: string | null;
+  replacedAt: string;
 }
 
 export interface PostEdit extends PostFields {

@@ -50,13 +50,12 @@ export interface PublicPost extends Pick<
   | 'correction'
   | 'pinned'
   | 'keyMoment'
+  | 'filedAt'
   | 'editedAt'
   | 'stamp'
   | 'position'
 > {
   publishedAt: string;
-  /** Set when the post arrived over two minutes after it was written. */
-  filedAt: string | null;
   media: PublicMedia[];
   /** The web addresses in any of its texts, for `textRuns`. */
   links: string[];

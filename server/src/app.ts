@@ -1,0 +1,118 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SECOND } from '@pressrow/contract/time';
+import { Router } from 'express';
+import { createUserRateLimiter } from './accounts/access';
+import { registerAccounts } from './accounts/account.routes';
+import {
+  createRequestListener,
+  registerAudience,
+} from './audience/audience.routes';
+import type { AppContext } from './context.type';
+import { registerEvents } from './events/event.routes';
+import { registerLive } from './live/live.routes';
+import { createLiveService } from './live/live.service';
+import { startSocketServer } from './live/socket-server';
+import { registerMedia } from './media/media.routes';
+import { MIGRATIONS_DIRECTORY } from './paths';
+import { createExpressApp } from './platform/express-app';
+import type { StopTask } from './platform/interval';
+import { migrateDatabase } from './platform/migrations';
+import { createPlatform } from './platform/platform';
+import type { PlatformOptions } from './platform/platform.type';
+import { registerPosts } from './posts/post.routes';
+import { registerTeam } from './team/team.routes';
+
+export interface ServerOptions extends PlatformOptions {
+  /** The JavaScript served at /embed.js. */
+  embedScript: string;
+}
+
+export interface RunningServer {
+  port: number;
+  context: AppContext;
+  /** Finishes requests in progress, then releases every resource. */
+  close(): Promise<void>;
+}
+
+/** With Node's default of 511, a reconnecting audience overflows the accept queue. */
+const LISTEN_BACKLOG = 4096;
+const SHUTDOWN_TIMEOUT_MS = 10 * SECOND;
+/** Longer than the 60 s idle timeout of common proxies, so that they never reuse a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND;
+
+function createContext({
+  embedScript,
+  ...platformOptions
+}: ServerOptions): AppContext {
+  const platform = createPlatform(platformOptions);
+  const context: AppContext = {
+    ...platform,
+    api: Router(),
+    rawApi: Router(),
+    live: createLiveService(platform),
+    postExtensions: [],
+    userRateLimiter: createUserRateLimiter(),
+  };
+
+  context.api.get('/healthz', async (_request, response) => {
+    await context.db.execute('SELECT');
+    response.json({ status: 'ok' });
+  });
+  registerAudience(context, embedScript);
+  registerLive(context);
+  registerAccounts(context);
+  registerTeam(context);
+  registerEvents(context);
+  registerPosts(context);
+  registerMedia(context);
+  return context;
+}
+
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  // `close` drops only the connections that are idle when it is called.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const forceTimer = setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(forceTimer);
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const { settings, logger } = options;
+  await migrateDatabase(settings.DATABASE_URL, MIGRATIONS_DIRECTORY, logger);
+  const context = createContext(options);
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createRequestListener(context, createExpressApp(context, context)),
+  );
+  const stopTasks: StopTask[] = [startSocketServer(context, httpServer)];
+  for (const startTask of context.backgroundTasks)
+    stopTasks.push(await startTask());
+  await once(
+    httpServer.listen({
+      port: settings.PORT,
+      host: settings.HOST,
+      backlog: LISTEN_BACKLOG,
+    }),
+    'listening',
+  );
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    context,
+    async close() {
+      await Promise.allSettled([
+        closeHttpServer(httpServer),
+        ...stopTasks.map(stopTask => stopTask()),
+      ]);
+      await context.db.pool.end();
+    },
+  };
+}

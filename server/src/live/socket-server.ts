@@ -1,0 +1,126 @@
+import type { IncomingMessage, Server } from 'node:http';
+import { SOCKET_CLOSE_BASE } from '@pressrow/contract/change.type';
+import { SECOND } from '@pressrow/contract/time';
+import { WebSocketServer, type WebSocket } from 'ws';
+import {
+  ACCESS_CHANGED_TOPIC,
+  authorizeResource,
+  EVENT_RESOURCE,
+  ORG_RESOURCE,
+} from '../accounts/access';
+import type { AppContext } from '../context.type';
+import { toHttpError } from '../platform/error-response';
+import { startInterval, type StopTask } from '../platform/interval';
+import { getBearerToken, parseQueryString } from '../platform/request';
+import type { ConsoleConnection } from './live.type';
+import { closeUnauthorizedConnections } from './socket-access';
+import { answerSocketRequest } from './socket-request';
+
+const MAX_MESSAGE_BYTES = 256 * 1024;
+/** A socket with more unsent data than this has stopped reading, and is terminated. */
+const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+const PING_INTERVAL_MS = 30 * SECOND;
+
+/** Browsers cannot set headers on a WebSocket, so the token may also be the subprotocol after `bearer`. */
+function getSocketToken(request: IncomingMessage): string {
+  const protocols = request.headers['sec-websocket-protocol'] ?? '';
+  return /^bearer, *(\S+)$/.exec(protocols)?.[1] ?? getBearerToken(request);
+}
+
+async function acceptConnection(
+  context: AppContext,
+  socket: WebSocket,
+  request: IncomingMessage,
+): Promise<void> {
+  const { live } = context;
+  const { eventId, orgId } = parseQueryString(request);
+  const resource = eventId
+    ? { type: EVENT_RESOURCE, id: eventId }
+    : { type: ORG_RESOURCE, id: orgId };
+  const actor = await authorizeResource(
+    context,
+    getSocketToken(request),
+    resource,
+    'events.read',
+  );
+  const channel = eventId
+    ? await live.channels.openByEventId(actor.eventId)
+    : null;
+  if (socket.readyState !== socket.OPEN) return;
+
+  const connection: ConsoleConnection = {
+    actor,
+    eventId: channel?.eventId ?? null,
+    editingPostId: null,
+    sendChanges(changes) {
+      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+      else if (changes.length > 0) socket.send(JSON.stringify(changes));
+    },
+    closeSocket: httpStatus => socket.close(SOCKET_CLOSE_BASE + httpStatus),
+  };
+  // Requests run in arrival order, so that "hide" followed by "restore" cannot be swapped.
+  let lastRequest = Promise.resolve();
+  socket.on('message', message => {
+    lastRequest = lastRequest.then(async () => {
+      connection.sendChanges([
+        await answerSocketRequest(context, connection, message.toString()),
+      ]);
+    });
+  });
+  socket.on('close', () => {
+    live.connections.delete(connection);
+    channel?.consoles.delete(connection);
+  });
+  live.connections.add(connection);
+  channel?.consoles.add(connection);
+  connection.sendChanges([{ type: 'ready' }]);
+}
+
+/** Serves the consoles' WebSocket at /ws on `httpServer`. */
+export function startSocketServer(
+  context: AppContext,
+  httpServer: Server,
+): StopTask {
+  const { live, bus, logger } = context;
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: MAX_MESSAGE_BYTES,
+    handleProtocols: protocols => protocols.has('bearer') && 'bearer',
+  });
+  const awaitingPong = new WeakSet<WebSocket>();
+
+  httpServer.on('upgrade', (request, tcpSocket, head) => {
+    socketServer.handleUpgrade(request, tcpSocket, head, socket => {
+      socket.on('error', err =>
+        logger.debug({ err }, 'WebSocket protocol error'),
+      );
+      socket.on('pong', () => awaitingPong.delete(socket));
+      // Messages sent before authorisation completes stay in the TCP buffer.
+      socket.pause();
+      void acceptConnection(context, socket, request)
+        .catch(error =>
+          socket.close(SOCKET_CLOSE_BASE + toHttpError(error, logger).status),
+        )
+        .finally(() => socket.resume());
+    });
+  });
+
+  const recheckAccess = (): Promise<number> =>
+    closeUnauthorizedConnections(context, [...live.connections]);
+  bus.subscribe(ACCESS_CHANGED_TOPIC, recheckAccess);
+  const stopAccessCheck = startInterval(SECOND, logger, recheckAccess);
+  const stopPing = startInterval(PING_INTERVAL_MS, logger, async () => {
+    for (const socket of socketServer.clients) {
+      if (awaitingPong.has(socket)) socket.terminate();
+      else socket.ping();
+      awaitingPong.add(socket);
+    }
+  });
+
+  return async () => {
+    socketServer.close();
+    await Promise.all([stopAccessCheck(), stopPing()]);
+    for (const socket of socketServer.clients) socket.terminate();
+  };
+}

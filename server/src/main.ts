@@ -1,0 +1,28 @@
+import { readFile } from 'node:fs/promises';
+import { startServer } from './app';
+import { EMBED_SCRIPT_PATH } from './paths';
+import { createProductionOptions } from './platform/platform';
+import { loadSettings } from './platform/settings';
+
+function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+}
+
+try {
+  const options = createProductionOptions(loadSettings());
+  const server = await startServer({
+    ...options,
+    embedScript: await readFile(EMBED_SCRIPT_PATH, 'utf8'),
+  });
+  options.logger.info({ port: server.port }, 'Listening');
+  options.logger.info(
+    { signal: await waitForShutdownSignal() },
+    'Shutting down',
+  );
+  await server.close();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
