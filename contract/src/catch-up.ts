@@ -20,7 +20,10 @@ export async function catchUp<Change>(
 export function changesOf<
   Change extends { type: string },
   Type extends Change['type'],
->(changes: readonly Change[], ...types: Type[]): (Change & { type: Type })[] {
+>(
+  changes: readonly Change[],
+  ...types: Type[]
+): NoInfer<Change & { type: Type }>[] {
   return changes.filter((change): change is Change & { type: Type } =>
     types.some(type => type === change.type),
   );

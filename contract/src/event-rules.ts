@@ -1,8 +1,19 @@
-import type { EventRecord } from './event.type';
+import type { EventRecord, EventSettings } from './event.type';
 import { REOPEN_HOURS } from './limits';
 import { HOUR } from './time';
 
 export const DEFAULT_THEME_COLOR = '#1F7A75';
+
+export const DEFAULT_EVENT_SETTINGS = {
+  endsAt: null,
+  language: 'en',
+  chatEnabled: true,
+  moderationMode: 'pre',
+  pbpMode: 'off',
+  matchId: null,
+  themeColor: DEFAULT_THEME_COLOR,
+  pageUrl: null,
+} satisfies Partial<EventSettings>;
 
 export function canReopen(
   event: Pick<EventRecord, 'status' | 'endedAt'>,

@@ -1,6 +1,11 @@
 import type { Post } from './post.type';
 import { may, type Role } from './roles';
 
+/** A post from a social item or a message may have no text or media, because it shows that item or message. */
+export function needsOwnContent(origin: Post['origin']): boolean {
+  return origin === 'written' || origin === 'incident';
+}
+
 export function mayEditPost(
   member: { userId: string; role: Role },
   post: Pick<Post, 'authorId' | 'origin'>,

@@ -10,7 +10,14 @@ import {
   type Paging,
 } from './field.schema';
 import { MEDIA_LIMITS, TEXT_LIMITS } from './limits';
+import type { MediaWords } from './media.type';
 import type { NewPost, Post, PostEdit } from './post.type';
+
+export const mediaTextSchema = Joi.object<MediaWords>({
+  caption: prose({ max: TEXT_LIMITS.caption }).empty(null),
+  credit: prose({ max: TEXT_LIMITS.credit }).empty(null),
+  alt: prose({ max: TEXT_LIMITS.alt }).empty(null),
+});
 
 const postFields = {
   body: prose({ max: TEXT_LIMITS.postBody }),
@@ -18,14 +25,7 @@ const postFields = {
   quoteBy: optionalLine(TEXT_LIMITS.name),
   media: Joi.array()
     .max(MEDIA_LIMITS.perPost)
-    .items(
-      Joi.object({
-        id: id.required(),
-        caption: prose({ max: TEXT_LIMITS.caption }).empty(null),
-        credit: prose({ max: TEXT_LIMITS.credit }).empty(null),
-        alt: prose({ max: TEXT_LIMITS.alt }).empty(null),
-      }),
-    )
+    .items(Joi.object({ id: id.required() }).concat(mediaTextSchema))
     .unique('id'),
   pinned: Joi.boolean(),
   keyMoment: Joi.boolean(),

@@ -28,3 +28,13 @@ export function isRefusal(
 ): failure is Refusal {
   return failure instanceof Refusal && statuses.includes(failure.status);
 }
+
+/** True for a 4xx that repeating the request cannot fix. A 401 ends with the next sign-in, and a 429 with time. */
+export function isPermanentRefusal(failure: unknown): failure is Refusal {
+  return (
+    failure instanceof Refusal &&
+    failure.status < 500 &&
+    failure.status !== 401 &&
+    failure.status !== 429
+  );
+}

@@ -43,11 +43,6 @@ export async function keptPath(name: string): Promise<string> {
   return `${folderOf(name)}/${file}`;
 }
 
-export async function keptNames(): Promise<string[]> {
-  await mkdir(KEPT);
-  return (await readdir(KEPT)).map(decodeURIComponent);
-}
-
 export async function removeKept(name: string): Promise<void> {
   try {
     await unlink(folderOf(name));

@@ -12,7 +12,7 @@ import { Camera } from './camera.component';
 import { DatePicker } from './date-picker.component';
 import { pickDocument, saveAs } from './documents';
 import { toFileUri } from './file-uri';
-import { keep, keptNames, keptPath, removeKept } from './kept-files';
+import { keep, keptPath, removeKept } from './kept-files';
 import { keychain } from './keychain';
 import { links } from './links';
 import { fromGallery, recordVideo } from './media-pickers';
@@ -32,7 +32,6 @@ export const nativeDevice: Device = {
   files: {
     keep,
     uriOf: async name => toFileUri(await keptPath(name)),
-    names: keptNames,
     remove: removeKept,
     uploadPiece,
     saveAs,

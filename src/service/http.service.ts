@@ -27,6 +27,15 @@ function isErrorBody(body: unknown): body is ErrorBody {
   );
 }
 
+/** Returns `data` for a success from our server. Throws a `Refusal` for its error body, and a `NoReply` otherwise. */
+export function parseResponse<Reply>(status: number, data: Reply): Reply {
+  if (status >= 400 && isErrorBody(data)) throw new Refusal(status, data);
+  // A captive portal also answers 200, but with HTML.
+  if (status >= 300 || !(isObject(data) || BODILESS_STATUSES.includes(status)))
+    throw new NoReply();
+  return data;
+}
+
 /** Rejects with a `Refusal` or a `NoReply`, and nothing else. */
 export async function send<Reply>(
   serverUrl: string,
@@ -46,9 +55,5 @@ export async function send<Reply>(
     .catch(() => {
       throw new NoReply();
     });
-  if (status >= 400 && isErrorBody(data)) throw new Refusal(status, data);
-  // A captive portal answers 200 too, but with a page.
-  if (status >= 300 || !(isObject(data) || BODILESS_STATUSES.includes(status)))
-    throw new NoReply();
-  return data;
+  return parseResponse(status, data);
 }

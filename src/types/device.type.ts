@@ -53,7 +53,6 @@ export interface DeviceFiles {
   keep(uri: string, name: string): Promise<number>;
   /** An address that `Image`, `Video`, `resizePhoto` and `compressVideo` can read. Good until the app closes. */
   uriOf(name: string): Promise<string>;
-  names(): Promise<string[]>;
   /** Removing a file that isn't there is no error. */
   remove(name: string): Promise<void>;
   /** PUTs part of a file. Resolves with any HTTP reply, and rejects when none came. */

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TimelineRow } from '@/src/libs/timeline-rows';
 
 /** What a mailed link holds. */
 export interface MailedCode {
@@ -21,6 +22,8 @@ export type StackRoutes = {
   EventForm: { eventId: string } | undefined;
   DeletedEvents: undefined;
   Console: { eventId: string; tab?: string };
+  PostEditor: { row: TimelineRow };
+  Outbox: undefined;
 };
 
 export type PageProps<Route extends keyof StackRoutes> = NativeStackScreenProps<

@@ -1,5 +1,5 @@
 import {
-  DEFAULT_THEME_COLOR,
+  DEFAULT_EVENT_SETTINGS,
   endsAfterStart,
 } from '@pressrow/contract/event-rules';
 import type { EventSettings, NewEvent } from '@pressrow/contract/event.type';
@@ -13,17 +13,6 @@ import { RuleViolationError } from '../platform/http-error';
 import { EVENT_LIST_TOPIC, type EventListNotification } from './event.changes';
 import type { EventRow } from './event.projection';
 import { getEventRow } from './event.queries';
-
-const DEFAULT_SETTINGS = {
-  endsAt: null,
-  language: 'en',
-  chatEnabled: true,
-  moderationMode: 'pre',
-  pbpMode: 'off',
-  matchId: null,
-  themeColor: DEFAULT_THEME_COLOR,
-  pageUrl: null,
-} satisfies Partial<EventSettings>;
 
 const SETTINGS_COLUMNS = `title, topic, starts_at, ends_at, language, chat_enabled, moderation_mode, pbp_mode, match_id,
   theme_color, page_url`;
@@ -97,7 +86,7 @@ export async function createEvent(
 ): Promise<string> {
   const settings = await mergeSettings(
     context.db,
-    { ...newEvent, ...DEFAULT_SETTINGS },
+    { ...newEvent, ...DEFAULT_EVENT_SETTINGS },
     newEvent,
   );
   const now = context.clock.now();

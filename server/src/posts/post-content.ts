@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { MediaWords } from '@pressrow/contract/media.type';
+import { needsOwnContent } from '@pressrow/contract/post-rules';
 import type { Post, PostEdit } from '@pressrow/contract/post.type';
 import { isBlank } from '@pressrow/contract/text';
 import type { EventTransaction } from '../live/live.type';
@@ -40,13 +41,11 @@ export function toPostContent(
   };
 }
 
-/** A post from a social item or a message may be empty, because it shows that item or message. */
 export function assertNotEmpty(
   origin: Post['origin'],
   { body, media }: PostContent,
 ): void {
-  const needsOwnContent = origin === 'written' || origin === 'incident';
-  if (needsOwnContent && isBlank(body) && media.length === 0) {
+  if (needsOwnContent(origin) && isBlank(body) && media.length === 0) {
     throw new RuleViolationError(
       'empty_post',
       'Write something, or add a photo or video',

@@ -20,6 +20,12 @@ export type InputProps = FieldProps & TextBoxProps;
 /** For addresses and codes, which the keyboard must not correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
+export const EMAIL_INPUT_PROPS = {
+  ...VERBATIM,
+  inputMode: 'email',
+  autoComplete: 'email',
+} as const;
+
 export function Input({
   label,
   hint,

@@ -13,14 +13,23 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before a page with unsaved changes is left. Gives the way to go back unasked, after a save. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
+/**
+ * Asks for confirmation before leaving while `hasUnsavedChanges`, and calls `onDiscard` if the user agrees.
+ * Returns a function that goes back without asking, for use after a save.
+ */
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard()))
-      navigation.dispatch(data.action);
+    if (!isSaved.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return () => {

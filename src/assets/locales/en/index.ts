@@ -3,5 +3,7 @@ export { default as common } from './common.json';
 export { default as console } from './console.json';
 export { default as eventForm } from './event-form.json';
 export { default as events } from './events.json';
+export { default as media } from './media.json';
+export { default as outbox } from './outbox.json';
 export { default as posts } from './posts.json';
 export { default as settings } from './settings.json';

@@ -1,0 +1,46 @@
+import { version } from '@/package.json';
+import type { Device } from '@/src/types/device.type';
+import { Camera } from './camera';
+import { DatePicker } from './date-picker';
+import { openDisk } from './disk';
+import { files } from './files';
+import { links } from './links';
+import { notify } from './notifications';
+import { permissions } from './permissions';
+import { resizePhoto } from './photos';
+import { pickers } from './pickers';
+import { foreground, online } from './system-state';
+import { Video } from './video';
+import { WebView } from './web-view';
+
+/** A phone, played by the browser. */
+export function browserDevice(defaultServerUrl: string): Device {
+  return {
+    defaultServerUrl,
+    keychain: openDisk<string>('keychain'),
+    storage: openDisk<string>('storage'),
+    files,
+    pickers,
+    resizePhoto,
+    compressVideo: async (...request) =>
+      (await import('./videos')).compressVideo(...request),
+    permissions,
+    online,
+    foreground,
+    links,
+    clipboard: {
+      copy: text => navigator.clipboard.writeText(text),
+      read: () => navigator.clipboard.readText(),
+    },
+    notify,
+    details: () => ({
+      appVersion: version,
+      system: 'Browser',
+      model: 'Preview',
+    }),
+    Camera,
+    Video,
+    WebView,
+    DatePicker,
+  };
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/src/components/ui/avatar';
+import { Banner } from '@/src/components/ui/banner';
+import { Text } from '@/src/components/ui/text';
+import { useSession } from '@/src/store/useSession';
+import type { IconName } from '@/src/types/ui.type';
+
+interface FormIntroProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  /** The server that a mailed link names. */
+  linkServerUrl?: string;
+}
+
+/** Introduces a form that takes a mailed code, and says when submitting it would change the server or the user. */
+export function FormIntro({
+  icon,
+  title,
+  hint,
+  linkServerUrl,
+}: FormIntroProps): ReactNode {
+  const { t } = useTranslation();
+  const { me, serverUrl } = useSession();
+  return (
+    <>
+      <View className="items-center gap-2 pt-4">
+        <Avatar icon={icon} size="large" />
+        <Text variant="display" className="pt-2 text-center">
+          {title}
+        </Text>
+        <Text variant="secondary" className="max-w-full text-center">
+          {hint}
+        </Text>
+      </View>
+      {linkServerUrl !== undefined && linkServerUrl !== serverUrl && (
+        <Banner
+          tone="warning"
+          isInset
+          message={t('auth.server.switchMessage', {
+            next: linkServerUrl,
+            current: serverUrl,
+          })}
+        />
+      )}
+      {me && (
+        <Banner
+          tone="muted"
+          isInset
+          message={t('auth.replacesAccount', { email: me.email })}
+        />
+      )}
+    </>
+  );
+}

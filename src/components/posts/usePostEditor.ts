@@ -1,0 +1,72 @@
+import type { Post } from '@pressrow/contract/post.type';
+import { useEffect, useState } from 'react';
+import { useDraft, type DraftEditor } from '@/src/components/composer/useDraft';
+import { confirmDiscard, useLeaveGuard } from '@/src/components/ui/leave-guard';
+import type { TimelineRow } from '@/src/libs/timeline-rows';
+import { showFailure } from '@/src/libs/toast';
+import { useOutbox } from '@/src/providers/outbox.provider';
+import { useAsyncAction } from '@/src/store/useAsyncAction';
+import { useEditingPost } from '@/src/store/useEditingPost';
+import type { PostDraft } from '@/src/types/draft.type';
+
+interface PostEditor {
+  editor: DraftEditor;
+  /** The colleague's version, when the editor was opened to resolve a conflict. */
+  conflictingPost?: Post;
+  saveEdit(state: Post['state']): void;
+  discardEdit(): void;
+}
+
+export function usePostEditor({
+  id,
+  target,
+  content,
+  entry,
+}: TimelineRow): PostEditor {
+  const outbox = useOutbox();
+  const [initialDraft] = useState<PostDraft>(() => ({
+    ...content,
+    baseVersion: target.version,
+  }));
+  const editor = useDraft(id, initialDraft);
+  const { draft } = editor;
+  const { runAction } = useAsyncAction();
+  const conflictingPost = entry?.failure?.currentPost;
+  const leavePage = useLeaveGuard(draft !== initialDraft, () =>
+    outbox.drafts.removeDraft(id).catch(showFailure),
+  );
+
+  useEffect(() => {
+    useEditingPost.setState({ postId: target.postId });
+    return () => useEditingPost.setState({ postId: null });
+  }, [target.postId]);
+
+  /** A draft restored after a restart keeps its own base, so that it conflicts with edits made since then. */
+  function getBaseVersion(): number {
+    if (conflictingPost) return conflictingPost.version;
+    const oldestVersion = target.postId ? 1 : 0;
+    return Math.max(oldestVersion, draft.baseVersion ?? target.version);
+  }
+
+  async function enqueueEdit(state: Post['state']): Promise<void> {
+    await outbox.enqueueWrite(
+      { ...target, version: getBaseVersion() },
+      { draft, state },
+      id,
+    );
+    leavePage();
+  }
+
+  async function confirmDiscardEntry(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    await outbox.discardEntry(id);
+    leavePage();
+  }
+
+  return {
+    editor,
+    conflictingPost,
+    saveEdit: state => void runAction(() => enqueueEdit(state)),
+    discardEdit: () => void runAction(confirmDiscardEntry),
+  };
+}

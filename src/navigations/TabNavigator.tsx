@@ -1,0 +1,59 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/src/components/ui/icon';
+import { useColors } from '@/src/libs/theme';
+import { EventsPage } from '@/src/pages/events.page';
+import { SettingsPage } from '@/src/pages/settings.page';
+import type { TabRoutes } from '@/src/types/route.type';
+import type { IconName } from '@/src/types/ui.type';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const TAB_BAR_HEIGHT = 58;
+
+function createTabOptions(
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} color={focused ? 'primary' : 'muted'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: {
+          fontFamily: 'Inter-SemiBold',
+          fontWeight: 'normal',
+          fontSize: 12,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Events"
+        component={EventsPage}
+        options={createTabOptions(t('events.title'), 'newspaper-o')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsPage}
+        options={createTabOptions(t('settings.title'), 'cog')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SignOutButton } from '@/src/components/auth/sign-out-button.component';
+import { Avatar } from '@/src/components/ui/avatar';
+import { Badge } from '@/src/components/ui/badge';
+import { Button } from '@/src/components/ui/button';
+import { ListRow, SectionTitle } from '@/src/components/ui/list-row';
+import { Screen } from '@/src/components/ui/screen';
+import { EmptyState } from '@/src/components/ui/states';
+import { showFailure } from '@/src/libs/toast';
+import { useSession } from '@/src/store/useSession';
+import type { PageProps } from '@/src/types/route.type';
+
+export function OrganisationsPage({
+  navigation,
+}: PageProps<'Organisations'>): ReactNode {
+  const { t } = useTranslation();
+  const { session, me, membership } = useSession();
+
+  function selectOrganisation(orgId: string): void {
+    if (orgId === membership?.orgId) navigation.goBack();
+    else session?.chooseOrganisation(orgId).catch(showFailure);
+  }
+
+  return (
+    <Screen title={t('auth.organisations.title')}>
+      {me?.memberships.length ? (
+        <ScrollView>
+          <SectionTitle>{t('auth.organisations.hint')}</SectionTitle>
+          {me.memberships.map(({ orgId, orgName, role }) => (
+            <ListRow
+              key={orgId}
+              title={orgName}
+              subtitle={t(`common.roles.${role}`)}
+              leading={<Avatar name={orgName} icon="building-o" />}
+              trailing={
+                orgId === membership?.orgId ? (
+                  <Badge
+                    tone="primary"
+                    label={t('auth.organisations.current')}
+                  />
+                ) : undefined
+              }
+              onPress={() => selectOrganisation(orgId)}
+            />
+          ))}
+        </ScrollView>
+      ) : (
+        <EmptyState
+          icon="building-o"
+          title={t('auth.organisations.none')}
+          hint={t('auth.organisations.noneHint', { email: me?.email })}
+        />
+      )}
+      <View className="gap-2 p-4">
+        <Button
+          variant="outline"
+          label={t('auth.invite.accept')}
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
+        {!membership && <SignOutButton />}
+      </View>
+    </Screen>
+  );
+}

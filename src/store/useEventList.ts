@@ -1,0 +1,12 @@
+import type { EventShelf, LiveEvent } from '@pressrow/contract/event.type';
+import type { ListControls, ListState } from '@/src/types/list.type';
+import { useEvents } from './useEvents';
+
+/** Returns the events with `status`, in the form that `PagedList` takes. */
+export function useEventList(
+  status: EventShelf,
+): ListState<LiveEvent> & ListControls {
+  const { shelves, failure, reload, loadMore } = useEvents();
+  const { items = null, next = null } = shelves[status] ?? {};
+  return { items, next, failure, reload, loadMore: () => loadMore(status) };
+}

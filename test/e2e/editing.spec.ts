@@ -1,0 +1,130 @@
+import {
+  clickButton,
+  clickSheetButton,
+  expect,
+  expectAccessible,
+  getField,
+  getPost,
+  openConsole,
+  restartApp,
+  selectPostAction,
+  test,
+} from './fixtures';
+
+test('a correction reaches an open reader page', async ({
+  newsroom,
+  liveConsole: { app, event },
+  openReader,
+}) => {
+  await newsroom.createPost(event, { body: 'Five hurt' });
+  const reader = await openReader(event);
+  await selectPostAction(app, 'Five hurt', 'Edit');
+  await getField(app, 'Text').fill('Two hurt');
+  await getField(app, 'Correction').fill('We first said five');
+  await expectAccessible(app);
+  await clickButton(app, 'Save');
+  await expect(getPost(reader, 'Two hurt')).toContainText(
+    /CorrectionWe first said five.*Updated/,
+  );
+});
+
+test('earlier versions are listed', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  const post = await newsroom.createPost(event, { body: 'Five hurt' });
+  await newsroom.owner.patch(`/posts/${post.id}`, {
+    version: 1,
+    body: 'Two hurt',
+  });
+  await selectPostAction(app, 'Two hurt', 'Earlier versions');
+  await expect(app.getByRole('dialog')).toContainText(
+    /Replaced by Oda Brenn.*Five hurt/,
+  );
+});
+
+test('a colleague sees who is editing', async ({
+  newsroom,
+  liveConsole: { app, event },
+  openApp,
+}) => {
+  await newsroom.createPost(event, { body: 'Shared' });
+  const colleagueApp = await openApp(await newsroom.addMember('editor'));
+  await openConsole(colleagueApp, event);
+  await selectPostAction(app, 'Shared', 'Edit');
+  await expect(getPost(colleagueApp, 'Shared')).toContainText(
+    'Oda Brenn is editing',
+  );
+  await expect(colleagueApp.getByText('Also here: Oda Brenn')).toBeVisible();
+});
+
+test('a stale edit shows both texts and can be merged', async ({
+  newsroom,
+  liveConsole: { app, event },
+  openReader,
+}) => {
+  const post = await newsroom.createPost(event, { body: 'Original' });
+  await selectPostAction(app, 'Original', 'Edit');
+  await getField(app, 'Text').fill('My text');
+  await newsroom.owner.patch(`/posts/${post.id}`, {
+    version: 1,
+    body: 'Colleague text',
+  });
+  await clickButton(app, 'Save');
+  await clickButton(app, 'Compare both');
+  await expect(app.getByText('Colleague text')).toBeVisible();
+  await expect(getField(app, 'Text')).toHaveValue('My text');
+  await getField(app, 'Text').fill('Merged text');
+  await clickButton(app, 'Save');
+  await expect(getPost(await openReader(event), 'Merged text')).toBeVisible();
+});
+
+test("an edit restored after a restart does not overwrite a colleague's newer one", async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  const post = await newsroom.createPost(event, { body: 'Original' });
+  await selectPostAction(app, 'Original', 'Edit');
+  await getField(app, 'Text').fill('My text');
+  await newsroom.owner.patch(`/posts/${post.id}`, {
+    version: 1,
+    body: 'Colleague text',
+  });
+  await restartApp(app);
+  await openConsole(app, event);
+  await selectPostAction(app, 'Colleague text', 'Edit');
+  await clickButton(app, 'Save');
+  await expect(getPost(app, 'My text')).toContainText(
+    'Someone else changed this post first',
+  );
+});
+
+test('a takedown reaches readers of an ended event', async ({
+  newsroom,
+  liveConsole: { app, event },
+  openReader,
+}) => {
+  await newsroom.createPost(event, { body: 'Libel', keyMoment: true });
+  await newsroom.owner.post(`/events/${event.id}/end`);
+  const reader = await openReader(event);
+  await expect(getPost(reader, 'Libel')).toBeVisible();
+  await selectPostAction(app, 'Libel', 'Delete');
+  await clickSheetButton(app, 'Delete');
+  await expect(reader.getByText('Libel')).toHaveCount(0);
+  await expect(getPost(app, 'Libel')).toHaveCount(0);
+});
+
+test('pinning moves a post to the top', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await newsroom.createPost(event, { body: 'Older' });
+  await newsroom.createPost(event, { body: 'Newer' });
+  await expect(getPost(app, 'Newer')).toBeVisible();
+  await selectPostAction(app, 'Older', 'Pin');
+  const getTop = async (text: string) =>
+    (await getPost(app, text).boundingBox())!.y;
+  await expect
+    .poll(async () => (await getTop('Newer')) - (await getTop('Older')))
+    .toBeGreaterThan(0);
+});
