@@ -11,6 +11,7 @@ import { AppNavigator } from '@/src/navigations/AppNavigator';
 import { AuthProvider } from '@/src/providers/auth.provider';
 import { DeviceProvider } from '@/src/providers/device.provider';
 import { NewsroomProvider } from '@/src/providers/newsroom.provider';
+import { NotificationsProvider } from '@/src/providers/notifications.provider';
 import { OutboxProvider } from '@/src/providers/outbox.provider';
 import type { Device } from '@/src/types/device.type';
 
@@ -25,7 +26,9 @@ export default function App({ device }: { device: Device }): ReactNode {
               <AuthProvider>
                 <OutboxProvider Fallback={PendingState}>
                   <NewsroomProvider>
-                    <AppNavigator />
+                    <NotificationsProvider>
+                      <AppNavigator />
+                    </NotificationsProvider>
                   </NewsroomProvider>
                 </OutboxProvider>
               </AuthProvider>

@@ -90,7 +90,7 @@ export default defineConfig(
     'ios',
     'vendor',
     '**/dist',
-    '.dev',
+    '**/.dev',
     'coverage',
     'test-results',
     'playwright-report',
@@ -98,6 +98,10 @@ export default defineConfig(
   js.configs.recommended,
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['dev/site/public/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['test/**/*.{js,cjs}'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -1,6 +1,11 @@
+import type { AnalyticsNotice } from './analytics.type';
 import type { ErrorDetail } from './api.type';
+import type { ChatChange, ChatSocketRequests } from './chat.type';
 import type { EventRecord } from './event.type';
 import type { Post } from './post.type';
+import type { SocialChange } from './social.type';
+import type { IncidentChange } from './sports.type';
+import type { SupportNotice, SupportSocketRequests } from './support.type';
 
 /** A row that is deleted, or that this client may no longer see. */
 export interface Removed {
@@ -36,14 +41,23 @@ export interface Presence {
 }
 
 export type StoredChange =
-  RowChange<'event.updated', EventRecord> | RowChange<'post.updated', Post>;
+  | RowChange<'event.updated', EventRecord>
+  | RowChange<'post.updated', Post>
+  | ChatChange
+  | SocialChange
+  | IncidentChange;
 
 /** Changes that are not stored, so have no stamp and are never caught up on. */
 export type Notice =
-  { type: 'presence'; data: Presence } | { type: 'ready' } | { type: 'reset' };
+  | { type: 'presence'; data: Presence }
+  | { type: 'ready' }
+  | { type: 'reset' }
+  | AnalyticsNotice
+  | SupportNotice;
 
 /** What a console may send, by type. */
-export interface SocketRequests {
+export interface SocketRequests
+  extends ChatSocketRequests, SupportSocketRequests {
   ping: undefined;
   presence: { editingPostId: string | null };
 }

@@ -1,5 +1,8 @@
 import type { ErrorBody, StampedPage } from './api.type';
+import type { ChatPostFields } from './chat.type';
 import type { PostMedia, PostMediaInput } from './media.type';
+import type { SocialPostFields } from './social.type';
+import type { SportsPostFields } from './sports.type';
 
 export const CROSS_POST_NETWORKS = ['twitter', 'facebook'] as const;
 export type CrossPostNetwork = (typeof CROSS_POST_NETWORKS)[number];
@@ -9,7 +12,8 @@ export type CrossPostChoice = Record<CrossPostNetwork, boolean>;
 export type PostOrigin =
   'written' | 'curated' | 'auto-post' | 'incident' | 'message';
 
-export interface Post {
+export interface Post
+  extends ChatPostFields, SocialPostFields, SportsPostFields {
   id: string;
   eventId: string;
   /** Null when the server made the post by itself. */

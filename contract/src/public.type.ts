@@ -1,8 +1,11 @@
 import type { Page } from './api.type';
 import type { RowChange } from './change.type';
+import type { PublicChatChange, PublicChatPostFields } from './chat.type';
 import type { ChatControls, EventRecord } from './event.type';
 import type { PostMedia } from './media.type';
 import type { Post } from './post.type';
+import type { PublicSocialPostFields } from './social.type';
+import type { SportsPostFields } from './sports.type';
 
 export interface PublicEvent extends Pick<
   EventRecord,
@@ -39,22 +42,27 @@ export type PublicMedia = Pick<
   | 'alt'
 >;
 
-export interface PublicPost extends Pick<
-  Post,
-  | 'id'
-  | 'authorName'
-  | 'origin'
-  | 'headline'
-  | 'body'
-  | 'quoteBy'
-  | 'correction'
-  | 'pinned'
-  | 'keyMoment'
-  | 'filedAt'
-  | 'editedAt'
-  | 'stamp'
-  | 'position'
-> {
+export interface PublicPost
+  extends
+    PublicChatPostFields,
+    PublicSocialPostFields,
+    SportsPostFields,
+    Pick<
+      Post,
+      | 'id'
+      | 'authorName'
+      | 'origin'
+      | 'headline'
+      | 'body'
+      | 'quoteBy'
+      | 'correction'
+      | 'pinned'
+      | 'keyMoment'
+      | 'filedAt'
+      | 'editedAt'
+      | 'stamp'
+      | 'position'
+    > {
   publishedAt: string;
   media: PublicMedia[];
   /** The web addresses in any of its texts, for `textRuns`. */
@@ -72,7 +80,8 @@ export interface Liveblog {
 
 export type PublicChange =
   | RowChange<'event.updated', PublicEvent>
-  | RowChange<'post.updated', PublicPost>;
+  | RowChange<'post.updated', PublicPost>
+  | PublicChatChange;
 
 /** Each server-sent event's data is a JSON array of these. */
 export type StreamChange = PublicChange | { type: 'reset' };

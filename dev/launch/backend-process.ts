@@ -5,6 +5,7 @@ import { PROJECT } from './places';
 
 const WORKSPACES = ['server', 'embed', 'contract'];
 const BACKEND_CODE = /^(server|embed|contract|dev(?!\/(page|preview)\/))\//;
+const IGNORED_PATH = /\.test\.|\/(dist|\.dev)(\/|$)/;
 const SETTLE_MS = 300;
 
 /** Runs dev/backend, and again after each change to its code. Resolves when it first is ready. */
@@ -46,7 +47,7 @@ export function runBackend(
 
     function onChange(_kind: string, changed: string): void {
       const file = normalizePath(path.relative(PROJECT, changed));
-      if (!BACKEND_CODE.test(file) || file.includes('.test.')) return;
+      if (!BACKEND_CODE.test(file) || IGNORED_PATH.test(file)) return;
       clearTimeout(settling);
       settling = setTimeout(stopThen, SETTLE_MS, restart);
     }

@@ -5,11 +5,15 @@ import { SECOND } from '@pressrow/contract/time';
 import { Router } from 'express';
 import { createUserRateLimiter } from './accounts/access';
 import { registerAccounts } from './accounts/account.routes';
+import { registerAnalytics } from './analytics/analytics.routes';
 import {
   createRequestListener,
   registerAudience,
 } from './audience/audience.routes';
+import { createChatPostExtension } from './chat/chat-post-extension';
+import { registerChat } from './chat/chat.routes';
 import type { AppContext } from './context.type';
+import { registerEarnings } from './earnings/earnings.routes';
 import { registerEvents } from './events/event.routes';
 import { registerLive } from './live/live.routes';
 import { createLiveService } from './live/live.service';
@@ -22,6 +26,11 @@ import { migrateDatabase } from './platform/migrations';
 import { createPlatform } from './platform/platform';
 import type { PlatformOptions } from './platform/platform.type';
 import { registerPosts } from './posts/post.routes';
+import { createSocialPostExtension } from './social/social-post-extension';
+import { registerSocial } from './social/social.routes';
+import { createSportsPostExtension } from './sports/sports-post-extension';
+import { registerSports } from './sports/sports.routes';
+import { registerSupport } from './support/support.routes';
 import { registerTeam } from './team/team.routes';
 
 export interface ServerOptions extends PlatformOptions {
@@ -56,17 +65,29 @@ function createContext({
     userRateLimiter: createUserRateLimiter(),
   };
 
+  context.postExtensions.push(
+    createChatPostExtension(context),
+    createSocialPostExtension(context),
+    createSportsPostExtension(context),
+  );
+
   context.api.get('/healthz', async (_request, response) => {
     await context.db.execute('SELECT');
     response.json({ status: 'ok' });
   });
   registerAudience(context, embedScript);
+  registerChat(context);
+  registerAnalytics(context);
   registerLive(context);
   registerAccounts(context);
   registerTeam(context);
   registerEvents(context);
   registerPosts(context);
   registerMedia(context);
+  registerSocial(context);
+  registerSports(context);
+  registerEarnings(context);
+  registerSupport(context);
   return context;
 }
 

@@ -11,6 +11,8 @@ export function resolveLinkRoute(link: string): LinkRoute | null {
   const { subject, id, params = {} } = parseAppLink(link) ?? {};
   if (subject === 'events' && id)
     return { name: 'Console', params: { eventId: id, tab: params.tab } };
+  if (subject === 'connections')
+    return { name: 'Connections', params: { callback: params } };
   if (subject === 'magic' || subject === 'invite') {
     const { value, error } = serverAddressSchema.validate({
       serverUrl: params.server,

@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/src/components/ui/icon';
 import { useColors } from '@/src/libs/theme';
+import { CalendarPage } from '@/src/pages/calendar.page';
 import { EventsPage } from '@/src/pages/events.page';
 import { SettingsPage } from '@/src/pages/settings.page';
+import { SupportPage } from '@/src/pages/support.page';
 import type { TabRoutes } from '@/src/types/route.type';
 import type { IconName } from '@/src/types/ui.type';
 
@@ -48,6 +50,16 @@ export function TabNavigator(): ReactNode {
         name="Events"
         component={EventsPage}
         options={createTabOptions(t('events.title'), 'newspaper-o')}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarPage}
+        options={createTabOptions(t('calendar.title'), 'calendar')}
+      />
+      <Tab.Screen
+        name="Support"
+        component={SupportPage}
+        options={createTabOptions(t('support.tab'), 'life-ring')}
       />
       <Tab.Screen
         name="Settings"

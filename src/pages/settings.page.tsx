@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SignOutButton } from '@/src/components/auth/sign-out-button.component';
+import { ConnectionsSettingsRow } from '@/src/components/connections/connections-settings-row.component';
 import { Avatar } from '@/src/components/ui/avatar';
 import { ListRow, SectionTitle } from '@/src/components/ui/list-row';
 import { Screen } from '@/src/components/ui/screen';
@@ -27,6 +28,12 @@ export function SettingsPage(): ReactNode {
           subtitle={t(`common.roles.${membership.role}`)}
           leading={<Avatar icon="building-o" />}
           onPress={() => navigation.navigate('Organisations')}
+        />
+        <ConnectionsSettingsRow />
+        <ListRow
+          title="Earnings"
+          leading={<Avatar icon="money" />}
+          onPress={() => navigation.navigate('Earnings')}
         />
         <View className="p-4">
           <SignOutButton />

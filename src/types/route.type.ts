@@ -10,6 +10,8 @@ export interface MailedCode {
 
 export type TabRoutes = {
   Events: undefined;
+  Calendar: undefined;
+  Support: undefined;
   Settings: undefined;
 };
 
@@ -19,11 +21,20 @@ export type StackRoutes = {
   AcceptInvite: { mailed?: MailedCode } | undefined;
   Organisations: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  EventForm: { eventId: string } | undefined;
+  /** Edits `eventId`, or creates an event, optionally for the match `matchId`. */
+  EventForm: { eventId?: string; matchId?: string } | undefined;
   DeletedEvents: undefined;
   Console: { eventId: string; tab?: string };
   PostEditor: { row: TimelineRow };
   Outbox: undefined;
+  /** `callback` is the query of the link that returns from a network's consent page. */
+  Connections: { callback?: Partial<Record<string, string>> } | undefined;
+  Team: undefined;
+  Earnings: undefined;
+  Payout: undefined;
+  Profile: undefined;
+  StaffInbox: undefined;
+  StaffThread: { orgId: string; orgName: string };
 };
 
 export type PageProps<Route extends keyof StackRoutes> = NativeStackScreenProps<

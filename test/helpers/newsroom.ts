@@ -3,10 +3,17 @@ import type { LiveEvent, NewEvent } from '@pressrow/contract/event.type';
 import type { NewPost, Post } from '@pressrow/contract/post.type';
 import type { Role } from '@pressrow/contract/roles';
 import { HOUR } from '@pressrow/contract/time';
-import { createOrganisation } from '../../server/src/team/organisation.service';
+import type { Mail } from '../../server/src/platform/mailer';
+import type { NewOrganisation } from '../../server/src/team/organisation.service';
 import { createHttpClient, requireSuccess } from './http-client';
-import type { TestServer } from './server';
 import { waitUntil } from './wait-until';
+
+/** A `TestServer` or a `Deployment`. */
+interface Backend {
+  url: string;
+  mails: Mail[];
+  createOrganisation(organisation: NewOrganisation): Promise<{ orgId: string }>;
+}
 
 export const TEST_PASSWORD = 'correct horse battery';
 const DEFAULT_NAMES = {
@@ -23,7 +30,7 @@ export function generateEmail() {
 }
 
 /** Waits for a mail to `email`, removes it from `server.mails` and returns its code. */
-export async function takeMailedCode(server: TestServer, email: string) {
+export async function takeMailedCode(server: Backend, email: string) {
   const mail = await waitUntil(() =>
     server.mails.find(({ to }) => to === email),
   );
@@ -72,10 +79,10 @@ export async function acceptInvite(
 
 /** Creates an organisation with a signed-in owner. */
 export async function createNewsroom(
-  server: TestServer,
+  server: Backend,
   { name = 'The Gazette', ownerEmail = generateEmail() } = {},
 ) {
-  const { orgId } = await createOrganisation(server.context, {
+  const { orgId } = await server.createOrganisation({
     name,
     ownerEmail,
   });
@@ -97,7 +104,7 @@ export async function createNewsroom(
   }
 
   function createEvent(settings: Partial<NewEvent> = {}): Promise<LiveEvent> {
-    const startsAt = new Date(server.clock.now().getTime() + HOUR / 2);
+    const startsAt = new Date(Date.now() + HOUR / 2);
     return requireSuccess(
       owner.post(`/orgs/${orgId}/events`, {
         title: 'Election night',

@@ -7,6 +7,10 @@ import {
 import { createLogger } from '../../server/src/platform/logger';
 import type { Mail } from '../../server/src/platform/mailer';
 import { parseSettings } from '../../server/src/platform/settings';
+import {
+  createOrganisation,
+  type NewOrganisation,
+} from '../../server/src/team/organisation.service';
 import { createServerEnv, findFreePort } from './server-env';
 
 export interface TestServerOptions extends Partial<ServerOptions> {
@@ -63,6 +67,8 @@ export async function startTestServer({
     mails,
     logLines,
     clock,
+    createOrganisation: (organisation: NewOrganisation) =>
+      createOrganisation(context, organisation),
     /** Runs every job that is due now, without waiting for the next sweep. */
     async runDueJobs() {
       for (const job of context.jobs) {

@@ -2,10 +2,13 @@
 /** @jsxImportSource preact */
 import type { PublicPost } from '@pressrow/contract/public.type';
 import type { VNode } from 'preact';
+import { Comments } from '../chat/comments';
 import { useClock } from '../language/clock';
 import { useWording } from '../language/language';
 import { Timestamp } from '../language/timestamp';
 import { useLiveblog } from '../liveblog/context';
+import { SocialCard } from '../social/social-card';
+import { IncidentHeader } from '../sports/incident-header';
 import { MediaGrid } from './media';
 import { postWording } from './post.wording';
 import { Share } from './share';
@@ -42,6 +45,7 @@ export function Post({ post, boxed }: Props): VNode {
       </p>
       <div class="story">
         {label && <p class="label">{say(label)}</p>}
+        <IncidentHeader post={post} />
         <TypedText
           text={post.headline}
           links={links}
@@ -62,6 +66,7 @@ export function Post({ post, boxed }: Props): VNode {
           body
         )}
         {post.media.length > 0 && <MediaGrid post={post} />}
+        <SocialCard post={post} />
         {post.correction && (
           <div class="correction">
             <p class="label">{say('correction')}</p>
@@ -75,6 +80,7 @@ export function Post({ post, boxed }: Props): VNode {
           )}
           <Share post={post} />
         </footer>
+        <Comments post={post} />
       </div>
     </article>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { ComposerSocialOptions } from '@/src/components/social/composer-social-options.component';
 import { IconButton } from '@/src/components/ui/button';
 import { GrowingTextBox } from '@/src/components/ui/text-box';
 import { exceedsTextLimits, isDraftEmpty } from '@/src/libs/post-draft';
@@ -53,6 +54,7 @@ export function Composer({ onEnqueued }: { onEnqueued(): void }): ReactNode {
           />
         )}
         <DraftOptions editor={editor} isExpanded={isExpanded} />
+        <ComposerSocialOptions editor={editor} isExpanded={isExpanded} />
         {(draft.headline !== null || draft.quoteBy !== null) && (
           <View className="gap-2 px-4 pt-2">
             {draft.headline !== null && (

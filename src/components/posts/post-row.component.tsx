@@ -2,7 +2,10 @@ import { mayEditPost } from '@pressrow/contract/post-rules';
 import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PostChatDetails } from '@/src/components/chat/post-chat-details.component';
 import { EntryStatus } from '@/src/components/outbox/entry-status.component';
+import { PostSocialDetails } from '@/src/components/social/post-social-details.component';
+import { PostIncident } from '@/src/components/sports/post-incident.component';
 import { Avatar } from '@/src/components/ui/avatar';
 import { Badge } from '@/src/components/ui/badge';
 import { IconButton } from '@/src/components/ui/button';
@@ -142,9 +145,12 @@ export const PostRow = memo(function PostRow({
           />
         )}
       </View>
-      <PostContent content={row.content} maxLines={isOnTop ? 3 : 8} />
-      <PostBadges row={row} editorName={editorName} />
       <EntryStatus row={row} />
+      {post && <PostIncident post={post} />}
+      <PostContent content={row.content} maxLines={isOnTop ? 2 : 8} />
+      {post && <PostSocialDetails post={post} />}
+      <PostBadges row={row} editorName={editorName} />
+      {post && <PostChatDetails post={post} />}
     </View>
   );
 });

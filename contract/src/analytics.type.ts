@@ -1,0 +1,4 @@
+export interface AnalyticsNotice {
+  type: 'analytics.snapshot';
+  data: unknown;
+}

@@ -1,0 +1,10 @@
+import type { RowChange } from './change.type';
+
+export type IncidentChange = RowChange<
+  'pbp.incident',
+  { id: string; stamp: number }
+>;
+
+export interface SportsPostFields {
+  incident?: null;
+}

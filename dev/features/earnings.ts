@@ -1,0 +1,3 @@
+import type { DevFeature } from './feature.type';
+
+export const earningsFeature: DevFeature = { name: 'Earnings' };

@@ -1,0 +1,3 @@
+import type { DevFeature } from './feature.type';
+
+export const supportFeature: DevFeature = { name: 'Support' };

@@ -1,0 +1,3 @@
+import type { AppContext } from '../context.type';
+
+export function registerSocial(_context: AppContext): void {}

@@ -1,0 +1,12 @@
+import type { AppContext } from '../context.type';
+import type { PostExtension } from '../posts/post-extension.type';
+
+export function createSportsPostExtension(
+  _context: AppContext,
+): PostExtension<null> {
+  return {
+    dataSql: 'NULL',
+    toConsoleFields: () => ({}),
+    toPublicFields: () => ({}),
+  };
+}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../context.type';
+
+export function registerSupport(_context: AppContext): void {}

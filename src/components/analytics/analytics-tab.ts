@@ -1,0 +1,9 @@
+import { may } from '@pressrow/contract/roles';
+import type { ConsoleTab } from '@/src/types/console.type';
+
+export const ANALYTICS_TAB: ConsoleTab = {
+  key: 'analytics',
+  label: 'analytics.tab',
+  isShown: role => may(role, 'analytics.read'),
+  Pane: () => null,
+};

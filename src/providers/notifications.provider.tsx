@@ -1,0 +1,7 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export function NotificationsProvider({
+  children,
+}: PropsWithChildren): ReactNode {
+  return children;
+}
