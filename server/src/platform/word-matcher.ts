@@ -1,14 +1,43 @@
-import { escapeRegExp } from '@pressrow/contract/text-runs';
+import { createPhraseFinder } from './phrase-finder';
+import { foldText, splitTokens } from './text-tokens';
 
-/** Returns the listed phrases that occur in `text` as whole words, ignoring case. */
+/** Returns the phrases that occur in `text` as whole words, ignoring case: each once, as listed and in list order. */
 export type WordMatcher = (text: string) => string[];
 
+/** A `#hashtag`, or an `@name` that is not part of an e-mail address. A name may contain dots. */
+const TAG =
+  /#[\p{L}\p{M}\p{N}_]+|(?<!\w)@(?:\w+(?:\.\w+)*(?![\w\p{sc=Latin}])|[\p{L}\p{M}\p{N}_]+)/gu;
+
+function extractTags(foldedText: string): string[] {
+  return foldedText.match(TAG) ?? [];
+}
+
+function isTag(phrase: string): boolean {
+  const foldedPhrase = foldText(phrase).trim();
+  return extractTags(foldedPhrase)[0] === foldedPhrase;
+}
+
+/**
+ * Compiles `phrases` once. `#rovers` and `@rovers` match only that whole tag, whereas `rovers`
+ * matches the word and both tags. In scripts without spaces, a phrase matches as a substring.
+ */
 export function createWordMatcher(phrases: readonly string[]): WordMatcher {
-  return text =>
-    phrases.filter(phrase =>
-      new RegExp(
-        `(?<![\\p{L}\\p{N}])${escapeRegExp(phrase.normalize())}(?![\\p{L}\\p{N}])`,
-        'iu',
-      ).test(text.normalize()),
+  const listIndexes = new Map(phrases.map((phrase, index) => [phrase, index]));
+  const getListIndex = (phrase: string): number => listIndexes.get(phrase) ?? 0;
+  const findTags = createPhraseFinder(phrases.filter(isTag), extractTags);
+  const findWords = createPhraseFinder(
+    phrases.filter(phrase => !isTag(phrase)),
+  );
+
+  return text => {
+    if (phrases.length === 0) return [];
+    const foldedText = foldText(text);
+    const occurrences = [
+      ...findWords(splitTokens(foldedText)),
+      ...findTags(extractTags(foldedText)),
+    ];
+    return [...new Set(occurrences.map(({ phrase }) => phrase))].sort(
+      (first, second) => getListIndex(first) - getListIndex(second),
     );
+  };
 }
