@@ -3,6 +3,7 @@
 import { DEFAULT_THEME_COLOR } from '@pressrow/contract/event-rules';
 import { POST_PARAMETER } from '@pressrow/contract/post-rules';
 import { render } from 'preact';
+import { startVisitReporter } from '../analytics/visit-reporter';
 import { editionOf, type Edition } from '../live/edition';
 import { createFeed, type Signal } from '../live/feed';
 import { startReading, type PostLink } from '../live/reading';
@@ -41,6 +42,7 @@ export function mount(host: HTMLElement, url: string): () => void {
   const mounted = new AbortController();
   const untilUnmounted = { signal: mounted.signal, capture: true };
   const feed = createFeed(url, served?.openedAt);
+  const visitReporter = startVisitReporter(url);
   const reading = startReading(
     feed,
     {
@@ -74,6 +76,7 @@ export function mount(host: HTMLElement, url: string): () => void {
         sheet,
       ),
     );
+    visitReporter.observePosts(sheet);
     // Search engines look in the page itself, not in shadow roots.
     if (edition) {
       searchData.text = jsonForScript(
@@ -100,6 +103,7 @@ export function mount(host: HTMLElement, url: string): () => void {
   return () => {
     mounted.abort();
     feed.disconnect();
+    visitReporter.stopReporting();
     render(null, sheet);
     sheet.remove();
     searchData.remove();
