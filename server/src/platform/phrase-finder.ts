@@ -48,6 +48,8 @@ export function createPhraseFinder(
     for (const form of getFoldedForms(phrase))
       insertPhrase(root, tokenize(form), phrase);
 
+  if (root.children.size === 0) return () => [];
+
   return tokens => {
     const occurrences: PhraseOccurrence[] = [];
     tokens.forEach((firstToken, startIndex) => {

@@ -1,4 +1,9 @@
-const NON_ASCII = /\P{ASCII}/u;
+export interface TokenizedText {
+  foldedText: string;
+  tokens: string[];
+}
+
+const NON_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /[‘’‛ʼ´′]/g;
 /** Characters that render as a gap, and signs that NFKC would append to the previous word as letters. */
 const SPACE_EQUIVALENTS = /[\u2800\u3164\uffa0™℠]/g;
@@ -16,7 +21,7 @@ const EXCESS_MARKS = /(\p{Grapheme_Extend}{8})\p{Grapheme_Extend}+/gu;
 
 /** Scripts without spaces between words, and Hangul, which attaches particles to the word. */
 const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{scx=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}`;
-const WORD_PART = String.raw`(?:[a-z0-9]|(?![${UNSPACED_SCRIPTS}])[\p{L}\p{N}\p{M}])+`;
+const WORD_PART = String.raw`(?:[a-z0-9]|(?![\p{ASCII}${UNSPACED_SCRIPTS}])[\p{L}\p{N}\p{M}])+`;
 /** An apostrophe ends a word (`l'idiot`, `Oda's`), except in a negative contraction (`won't`). */
 const WORD = String.raw`${WORD_PART}(?:_+${WORD_PART})*(?:(?<=n)'t\b)?`;
 const TOKEN = new RegExp(
@@ -49,4 +54,21 @@ export function foldText(text: string): string {
  */
 export function splitTokens(foldedText: string): string[] {
   return foldedText.match(TOKEN) ?? [];
+}
+
+export function tokenizeText(text: string): TokenizedText {
+  const foldedText = foldText(text);
+  return { foldedText, tokens: splitTokens(foldedText) };
+}
+
+/** Replaces the tokens at `tokenIndexes`, as numbered by `splitTokens`, with `replacement`. */
+export function replaceTokens(
+  foldedText: string,
+  tokenIndexes: ReadonlySet<number>,
+  replacement: string,
+): string {
+  let tokenIndex = 0;
+  return foldedText.replace(TOKEN, token =>
+    tokenIndexes.has(tokenIndex++) ? replacement : token,
+  );
 }

@@ -1,8 +1,9 @@
 import { createPhraseFinder } from './phrase-finder';
-import { foldText, splitTokens } from './text-tokens';
+import { foldText, tokenizeText, type TokenizedText } from './text-tokens';
 
 /** Returns the phrases that occur in `text` as whole words, ignoring case: each once, as listed and in list order. */
 export type WordMatcher = (text: string) => string[];
+export type TokenMatcher = (text: TokenizedText) => string[];
 
 /** A `#hashtag`, or an `@name` that is not part of an e-mail address. A name may contain dots. */
 const TAG =
@@ -17,11 +18,8 @@ function isTag(phrase: string): boolean {
   return extractTags(foldedPhrase)[0] === foldedPhrase;
 }
 
-/**
- * Compiles `phrases` once. `#rovers` and `@rovers` match only that whole tag, whereas `rovers`
- * matches the word and both tags. In scripts without spaces, a phrase matches as a substring.
- */
-export function createWordMatcher(phrases: readonly string[]): WordMatcher {
+/** `createWordMatcher` for a caller that has already tokenized its text. */
+export function createTokenMatcher(phrases: readonly string[]): TokenMatcher {
   const listIndexes = new Map(phrases.map((phrase, index) => [phrase, index]));
   const getListIndex = (phrase: string): number => listIndexes.get(phrase) ?? 0;
   const findTags = createPhraseFinder(phrases.filter(isTag), extractTags);
@@ -29,15 +27,23 @@ export function createWordMatcher(phrases: readonly string[]): WordMatcher {
     phrases.filter(phrase => !isTag(phrase)),
   );
 
-  return text => {
-    if (phrases.length === 0) return [];
-    const foldedText = foldText(text);
+  return ({ foldedText, tokens }) => {
     const occurrences = [
-      ...findWords(splitTokens(foldedText)),
+      ...findWords(tokens),
       ...findTags(extractTags(foldedText)),
     ];
+    if (occurrences.length === 0) return [];
     return [...new Set(occurrences.map(({ phrase }) => phrase))].sort(
       (first, second) => getListIndex(first) - getListIndex(second),
     );
   };
+}
+
+/**
+ * Compiles `phrases` once. `#rovers` and `@rovers` match only that whole tag, whereas `rovers`
+ * matches the word and both tags. In scripts without spaces, a phrase matches as a substring.
+ */
+export function createWordMatcher(phrases: readonly string[]): WordMatcher {
+  const matchTokens = createTokenMatcher(phrases);
+  return text => matchTokens(tokenizeText(text));
 }
