@@ -19,6 +19,8 @@ export type PostInput = NewPost & Pick<Post, 'authorId' | 'origin'>;
 
 const LATE_THRESHOLD_MS = 2 * MINUTE;
 const NO_CROSS_POST = { twitter: false, facebook: false };
+/** A post made from a message reads these fields from that message, and never stores them. */
+const EMPTY_QUOTATION = { body: '', quoteBy: null };
 
 function assertEventAccepts(
   { status }: LockedEvent,
@@ -118,6 +120,24 @@ async function insertRevision(
   );
 }
 
+function assertQuotationUnchanged(
+  post: Post,
+  {
+    body = post.body,
+    quoteBy = post.quoteBy,
+  }: Pick<PostEdit, 'body' | 'quoteBy'>,
+): void {
+  if (
+    post.origin === 'message' &&
+    (body !== post.body || quoteBy !== post.quoteBy)
+  )
+    throw new RuleViolationError(
+      'quotation_changed',
+      'A reader’s words and name cannot be changed. Add a headline instead',
+      'body',
+    );
+}
+
 /** Applies `edit` to `post` and increments its version. `editorId` is null when the server makes the edit. */
 export async function updatePost(
   context: AppContext,
@@ -129,8 +149,10 @@ export async function updatePost(
   }: Omit<PostEdit, 'version'> & { editorId: string | null },
 ): Promise<void> {
   const { db, now } = transaction;
-  const previousContent = toPostContent(post);
-  const content = toPostContent({ ...previousContent, ...edit });
+  assertQuotationUnchanged(post, edit);
+  const overrides = post.origin === 'message' ? EMPTY_QUOTATION : {};
+  const previousContent = toPostContent({ ...post, ...overrides });
+  const content = toPostContent({ ...previousContent, ...edit, ...overrides });
   const hasNewContent = !isDeepStrictEqual(previousContent, content);
   const wasPublished = post.state === 'published';
   const isPublishing = !wasPublished && edit.state === 'published';

@@ -1,0 +1,108 @@
+import { MINUTE } from '@pressrow/contract/time';
+import { expect } from 'vitest';
+import { connectReader } from '../../../test/helpers/chat';
+import { test } from '../../../test/helpers/chat-fixtures';
+
+test('a banned reader gets the usual receipt, and nothing is stored', async ({
+  chat,
+}) => {
+  await chat.banReader();
+  expect(await chat.reader.postMessage('Hello')).toMatchObject({
+    status: 202,
+    body: { state: 'live' },
+  });
+  expect(await chat.listConsoleTexts()).toEqual([]);
+});
+
+test('unban restores only what the ban hid, each message to its earlier state', async ({
+  chat,
+}) => {
+  await chat.reader.sendMessage('Live');
+  const hiddenBefore = await chat.reader.sendMessage('Hidden before');
+  const hiddenAfter = await chat.reader.sendMessage('Hidden after');
+  await chat.setControls({ holdFlagged: true });
+  await chat.reader.sendMessage('https://a.example');
+  await chat.owner.post(`/messages/${hiddenBefore.id}/hide`);
+  const ban = await chat.banReader();
+  expect(await chat.listConsoleTexts('state=hidden')).toHaveLength(4);
+  await chat.owner.post(`/messages/${hiddenAfter.id}/hide`);
+  await chat.owner.delete(`/bans/${ban.id}`);
+  expect(await chat.listPublicTexts()).toEqual(['Live']);
+  expect(await chat.listConsoleTexts('state=pending')).toEqual([
+    'https://a.example',
+  ]);
+});
+
+test('messages stay hidden until the last of two bans is lifted', async ({
+  chat,
+}) => {
+  await chat.reader.sendMessage('Hello');
+  const timeout = await chat.banReader({ minutes: 5 });
+  const ban = await chat.banReader({ allEvents: true });
+  await chat.owner.delete(`/bans/${timeout.id}`);
+  expect(await chat.listPublicTexts()).toEqual([]);
+  await chat.owner.delete(`/bans/${ban.id}`);
+  expect(await chat.listPublicTexts()).toEqual(['Hello']);
+});
+
+test('a timeout ends by itself', async ({ server, chat }) => {
+  await chat.banReader({ minutes: 5 });
+  await chat.reader.sendMessage('During');
+  server.clock.advanceTime(5 * MINUTE);
+  await chat.reader.sendMessage('After');
+  expect(await chat.listPublicTexts()).toEqual(['After']);
+  expect((await chat.owner.get(`${chat.eventPath}/bans`)).body.items).toEqual(
+    [],
+  );
+});
+
+test.for([
+  { allEvents: false, expected: ['After', 'Before'] },
+  { allEvents: true, expected: [] },
+])(
+  'with allEvents $allEvents, another event keeps $expected',
+  async (
+    { allEvents, expected },
+    { server, chat, premoderatedChat: otherChat },
+  ) => {
+    const reader = connectReader(server.url, otherChat.event, chat.reader);
+    await reader.sendMessage('Before');
+    await chat.banReader({ allEvents });
+    await reader.sendMessage('After');
+    expect(await otherChat.listConsoleTexts('state=pending')).toEqual(expected);
+  },
+);
+
+test.for([{}, { minutes: 5 }, { allEvents: true }])(
+  'repeating the ban %j stores one ban',
+  async (fields, { chat }) => {
+    const ban = await chat.banReader(fields);
+    await chat.banReader(fields);
+    expect((await chat.owner.get(`${chat.eventPath}/bans`)).body.items).toEqual(
+      [ban],
+    );
+  },
+);
+
+test('a banned reader’s message cannot be restored', async ({ chat }) => {
+  const { id } = await chat.reader.sendMessage('Hello');
+  await chat.banReader();
+  expect(
+    (await chat.owner.post(`/messages/${id}/restore`)).body.error.code,
+  ).toBe('reader_banned');
+});
+
+test('a reader’s record counts their messages and bans', async ({ chat }) => {
+  await chat.reader.sendMessage('Hello');
+  const ban = await chat.banReader();
+  const { body } = await chat.owner.get(
+    `${chat.eventPath}/readers/${chat.reader.id}`,
+  );
+  expect(body).toMatchObject({
+    name: 'Grum',
+    messageCount: 1,
+    removedCount: 1,
+    banCount: 1,
+    bans: [ban],
+  });
+});
