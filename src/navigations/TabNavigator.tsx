@@ -11,6 +11,8 @@ import { CalendarPage } from '@/src/pages/calendar.page';
 import { EventsPage } from '@/src/pages/events.page';
 import { SettingsPage } from '@/src/pages/settings.page';
 import { SupportPage } from '@/src/pages/support.page';
+import { SupportProvider, useSupport } from '@/src/providers/support.provider';
+import { useObserved } from '@/src/store/useObserved';
 import type { TabRoutes } from '@/src/types/route.type';
 import type { IconName } from '@/src/types/ui.type';
 
@@ -29,10 +31,16 @@ function createTabOptions(
   };
 }
 
-export function TabNavigator(): ReactNode {
+function BottomTabs(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const unreadCount = useObserved(useSupport().unreadReplies);
+  const unreadOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount,
+    tabBarBadgeStyle: { color: colors['on-primary'] },
+    tabBarAccessibilityLabel: t('support.unreadTab', { count: unreadCount }),
+  };
   return (
     <Tab.Navigator
       screenOptions={{
@@ -59,7 +67,10 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Support"
         component={SupportPage}
-        options={createTabOptions(t('support.tab'), 'life-ring')}
+        options={{
+          ...createTabOptions(t('support.tab'), 'life-ring'),
+          ...unreadOptions,
+        }}
       />
       <Tab.Screen
         name="Settings"
@@ -67,5 +78,13 @@ export function TabNavigator(): ReactNode {
         options={createTabOptions(t('settings.title'), 'cog')}
       />
     </Tab.Navigator>
+  );
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <SupportProvider>
+      <BottomTabs />
+    </SupportProvider>
   );
 }

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SignOutButton } from '@/src/components/auth/sign-out-button.component';
+import { AccountActions } from '@/src/components/settings/account-actions.component';
+import { InboxLinkRow } from '@/src/components/support/inbox-link-row.component';
 import { Avatar } from '@/src/components/ui/avatar';
 import { Badge } from '@/src/components/ui/badge';
-import { Button } from '@/src/components/ui/button';
 import { ListRow, SectionTitle } from '@/src/components/ui/list-row';
 import { Screen } from '@/src/components/ui/screen';
 import { EmptyState } from '@/src/components/ui/states';
 import { showFailure } from '@/src/libs/toast';
 import { useSession } from '@/src/store/useSession';
 import type { PageProps } from '@/src/types/route.type';
+import { StaffInboxPage } from './staff-inbox.page';
 
 export function OrganisationsPage({
   navigation,
@@ -23,6 +24,7 @@ export function OrganisationsPage({
     else session?.chooseOrganisation(orgId).catch(showFailure);
   }
 
+  if (me?.isStaff && me.memberships.length === 0) return <StaffInboxPage />;
   return (
     <Screen title={t('auth.organisations.title')}>
       {me?.memberships.length ? (
@@ -45,6 +47,7 @@ export function OrganisationsPage({
               onPress={() => selectOrganisation(orgId)}
             />
           ))}
+          {me.isStaff && <InboxLinkRow />}
         </ScrollView>
       ) : (
         <EmptyState
@@ -53,13 +56,8 @@ export function OrganisationsPage({
           hint={t('auth.organisations.noneHint', { email: me?.email })}
         />
       )}
-      <View className="gap-2 p-4">
-        <Button
-          variant="outline"
-          label={t('auth.invite.accept')}
-          onPress={() => navigation.navigate('AcceptInvite')}
-        />
-        {!membership && <SignOutButton />}
+      <View className="p-4">
+        <AccountActions />
       </View>
     </Screen>
   );
