@@ -8,6 +8,7 @@ import { TopTab, TopTabs } from '@/src/components/ui/top-tabs';
 import { useMay, useNewsroom } from '@/src/providers/newsroom.provider';
 import { getEvent } from '@/src/service/event.service';
 import { useListedEvent } from '@/src/store/useEvents';
+import { useMatch } from '@/src/store/useMatch';
 import { useRequest } from '@/src/store/useRequest';
 import type { PageProps } from '@/src/types/route.type';
 
@@ -17,27 +18,31 @@ export function EventFormPage({ route }: PageProps<'EventForm'>): ReactNode {
   const { t } = useTranslation();
   const { api } = useNewsroom().session;
   const mayManage = useMay('events.manage');
-  const eventId = route.params?.eventId ?? '';
-  const request = useRequest(
+  const { eventId = '', matchId } = route.params ?? {};
+  const matchRequest = useMatch(matchId);
+  const eventRequest = useRequest(
     useCallback(
       async () => (eventId ? getEvent(api, eventId) : null),
       [api, eventId],
     ),
   );
-  const event = useListedEvent(eventId) ?? request.data ?? undefined;
+  const event = useListedEvent(eventId) ?? eventRequest.data ?? undefined;
   const [selectedTab, setSelectedTab] =
     useState<(typeof TABS)[number]>('details');
 
   const existingEventTitle = t(mayManage ? 'events.edit' : 'events.details');
-  if (eventId && !event) {
+  const title = eventId ? existingEventTitle : t('events.new');
+  const isEventPending = Boolean(eventId) && !event;
+  if (isEventPending || (matchId && !matchRequest.data)) {
+    const { failure, reload } = isEventPending ? eventRequest : matchRequest;
     return (
-      <Screen title={existingEventTitle}>
-        <PendingState failure={request.failure} onRetry={request.reload} />
+      <Screen title={title}>
+        <PendingState failure={failure} onRetry={reload} />
       </Screen>
     );
   }
   return (
-    <Screen title={event ? existingEventTitle : t('events.new')}>
+    <Screen title={title}>
       <TopTabs>
         {TABS.map(tab => (
           <TopTab
@@ -49,7 +54,7 @@ export function EventFormPage({ route }: PageProps<'EventForm'>): ReactNode {
         ))}
       </TopTabs>
       <KeptPane isVisible={selectedTab === 'details'}>
-        <EventForm event={event} />
+        <EventForm event={event} match={matchRequest.data} />
       </KeptPane>
       {selectedTab === 'embed' && event && <EmbedDetails event={event} />}
       {selectedTab === 'embed' && !event && (

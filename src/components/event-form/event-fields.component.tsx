@@ -7,12 +7,15 @@ import { Field } from '@/src/components/ui/field';
 import { FormInput } from '@/src/components/ui/form';
 import { VERBATIM } from '@/src/components/ui/input';
 import { SwitchRow } from '@/src/components/ui/switch-row';
-import type { EventFieldProps } from './event-form.type';
 import { LanguageField } from './language-field.component';
+import { MatchFields, type MatchFieldsProps } from './match-fields.component';
 import { ScheduleFields } from './schedule-fields.component';
 import { ThemeColorField } from './theme-color-field.component';
 
-export function EventFields(props: EventFieldProps): ReactNode {
+export function EventFields({
+  onSelectMatch,
+  ...props
+}: MatchFieldsProps): ReactNode {
   const { control, readOnly } = props;
   const { t } = useTranslation();
   const { field: topic } = useController({ control, name: 'topic' });
@@ -44,6 +47,9 @@ export function EventFields(props: EventFieldProps): ReactNode {
           onChange={topic.onChange}
         />
       </Field>
+      {topic.value === 'sports' && (
+        <MatchFields {...props} onSelectMatch={onSelectMatch} />
+      )}
       <ScheduleFields {...props} />
       <LanguageField {...props} />
       <SwitchRow

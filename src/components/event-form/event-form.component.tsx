@@ -1,6 +1,5 @@
-import { DEFAULT_EVENT_SETTINGS } from '@pressrow/contract/event-rules';
 import type { EventRecord, EventSettings } from '@pressrow/contract/event.type';
-import moment from 'moment';
+import type { Match } from '@pressrow/contract/sports.type';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/src/components/ui/banner';
@@ -13,40 +12,51 @@ import { useMay } from '@/src/providers/newsroom.provider';
 import { eventFormSchema } from '@/src/schema/event-form.schema';
 import { useEvents } from '@/src/store/useEvents';
 import { EventFields } from './event-fields.component';
+import {
+  clearHiddenFields,
+  createDefaultValues,
+  linkMatch,
+  pickChangedFields,
+} from './event-form-values';
 
-function createDefaultValues(): EventSettings {
-  const startsAt = moment().add(90, 'minutes').startOf('hour').toISOString();
-  return { ...DEFAULT_EVENT_SETTINGS, title: '', topic: 'news', startsAt };
+interface EventFormProps {
+  /** The event to edit. Without it, the form creates one. */
+  event?: EventRecord;
+  /** Preselected, and linked when the form is saved. */
+  match: Match | null;
 }
 
-/** Sending only changed fields preserves a colleague's concurrent change to the others. */
-function pickChangedFields(
-  initialValues: EventSettings,
-  values: EventSettings,
-): Partial<EventSettings> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => value !== initialValues[name as keyof EventSettings],
-    ),
-  );
-}
-
-/** Edits `event`, or creates an event when it is undefined. */
-export function EventForm({ event }: { event?: EventRecord }): ReactNode {
+export function EventForm({ event, match }: EventFormProps): ReactNode {
   const { t } = useTranslation();
   const mayManage = useMay('events.manage');
   const [initialValues] = useState<EventSettings>(
-    () => event ?? createDefaultValues(),
+    () => event ?? createDefaultValues(match),
   );
-  const { control, formState, submit } = useSchemaForm({
-    schema: eventFormSchema,
-    defaultValues: initialValues,
-    mode: 'onTouched',
-    onSubmit: saveEvent,
-  });
-  const leavePage = useLeaveGuard(formState.isDirty);
+  const { control, formState, getValues, resetField, setValue, submit } =
+    useSchemaForm({
+      schema: eventFormSchema,
+      defaultValues: match ? linkMatch(initialValues, match) : initialValues,
+      mode: 'onTouched',
+      onSubmit: saveEvent,
+    });
+  const { isDirty, dirtyFields } = formState;
+  const leavePage = useLeaveGuard(isDirty);
 
-  async function saveEvent(values: EventSettings): Promise<void> {
+  function selectMatch(selectedMatch: Match): void {
+    const { matchId, pbpMode } = linkMatch(getValues(), selectedMatch);
+    setValue('matchId', matchId, { shouldDirty: true, shouldValidate: true });
+    setValue('pbpMode', pbpMode, { shouldDirty: true });
+    if (event) return;
+    // A new event takes these from its match, unless the user has set them.
+    const matchValues = createDefaultValues(selectedMatch);
+    for (const name of ['title', 'startsAt'] as const) {
+      if (!dirtyFields[name])
+        resetField(name, { defaultValue: matchValues[name] });
+    }
+  }
+
+  async function saveEvent(formValues: EventSettings): Promise<void> {
+    const values = clearHiddenFields(formValues);
     if (event)
       await useEvents
         .getState()
@@ -76,7 +86,11 @@ export function EventForm({ event }: { event?: EventRecord }): ReactNode {
           message={t('eventForm.readOnly')}
         />
       )}
-      <EventFields control={control} readOnly={!mayManage} />
+      <EventFields
+        control={control}
+        readOnly={!mayManage}
+        onSelectMatch={selectMatch}
+      />
     </ScrollBody>
   );
 }

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EventStatusBanner } from '@/src/components/console/event-status-banner.component';
+import { Banner } from '@/src/components/ui/banner';
+import { ChoiceChips } from '@/src/components/ui/chips';
+import { PagedList } from '@/src/components/ui/paged-list';
+import { EmptyState } from '@/src/components/ui/states';
+import { useIsWide } from '@/src/libs/theme';
+import { useConsole, useLiveList } from '@/src/providers/console.provider';
+import { useMay } from '@/src/providers/newsroom.provider';
+import {
+  ALL_INCIDENTS_SOURCE,
+  createReviewSource,
+} from '@/src/service/sports.service';
+import type { Navigation } from '@/src/types/route.type';
+import type { Action } from '@/src/types/ui.type';
+import { IncidentRow } from './incident-row.component';
+
+export function PlayByPlayPane(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
+  const { event } = useConsole();
+  const mayManage = useMay('events.manage');
+  const isWide = useIsWide();
+  const [isReviewing, setIsReviewing] = useState(false);
+  const list = useLiveList(
+    useMemo(
+      () => (isReviewing ? createReviewSource() : ALL_INCIDENTS_SOURCE),
+      [isReviewing],
+    ),
+  );
+  const hasMatch = event.matchId !== null;
+  const hasIncidents = isReviewing || list.items?.length !== 0;
+
+  function createEditAction(label: string): Action | undefined {
+    if (!mayManage) return undefined;
+    return {
+      label,
+      onPress: () => navigation.navigate('EventForm', { eventId: event.id }),
+    };
+  }
+
+  if (!hasMatch && !hasIncidents) {
+    return (
+      <EmptyState
+        icon="futbol-o"
+        title={t('sports.noMatch')}
+        hint={t('sports.noMatchHint')}
+        action={createEditAction(t('sports.linkMatch'))}
+      />
+    );
+  }
+
+  const emptyState = isReviewing ? (
+    <EmptyState
+      icon="check"
+      title={t('sports.emptyQueue')}
+      action={{
+        label: t('sports.showAll'),
+        onPress: () => setIsReviewing(false),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="futbol-o"
+      title={t('sports.empty')}
+      hint={t(event.pbpMode === 'off' ? 'sports.offHint' : 'sports.emptyHint')}
+    />
+  );
+  return (
+    <>
+      {/* On a wide screen the Posts pane shows it. */}
+      {!isWide && <EventStatusBanner />}
+      <Banner
+        tone={hasMatch && event.pbpMode !== 'off' ? 'muted' : 'warning'}
+        message={t(
+          hasMatch ? `sports.modes.${event.pbpMode}` : 'sports.noMatch',
+        )}
+        action={createEditAction(t('sports.changeMode'))}
+      />
+      {hasIncidents && (
+        <View className="border-b border-line py-1">
+          <ChoiceChips
+            isStrip
+            label={t('sports.filter')}
+            options={[
+              { value: false, label: t('sports.all') },
+              { value: true, label: t('sports.toReview') },
+            ]}
+            value={isReviewing}
+            onChange={setIsReviewing}
+          />
+        </View>
+      )}
+      <PagedList
+        list={list}
+        empty={emptyState}
+        renderItem={({ item }) => <IncidentRow incident={item} />}
+      />
+    </>
+  );
+}
