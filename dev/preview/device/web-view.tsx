@@ -4,31 +4,97 @@ import type { WebViewProps } from '@/src/types/device.type';
 import { FILL } from './fill';
 import { online } from './system-state';
 
-const SANDBOX = 'allow-scripts allow-forms allow-popups';
+type FrameProps = Omit<WebViewProps, 'source'>;
 
-export function WebView({
-  source,
+function InlineFrame({
+  html,
   title,
   onLoad,
   onError,
-}: WebViewProps): ReactElement {
+}: FrameProps & { html: string }): ReactElement | null {
   // A frame never reports a failure, so being offline is the only one that can be shown.
-  const [reachable] = useState(online.current);
-  const fail = useEffectEvent(onError);
+  const [isOnline] = useState(online.current);
+  const reportError = useEffectEvent(onError);
   useEffect(() => {
-    if (!reachable) fail();
-  }, [reachable]);
+    if (!isOnline) reportError();
+  }, [isOnline]);
 
-  // Inline HTML would share the app's origin, and with it the keychain.
-  const page =
-    'uri' in source
-      ? { src: source.uri, sandbox: `${SANDBOX} allow-same-origin` }
-      : { srcDoc: source.html, sandbox: SANDBOX };
+  if (!isOnline) return null;
+  // `allow-same-origin` would give the scripts the app's origin, and with it the keychain.
+  return (
+    <iframe
+      srcDoc={html}
+      sandbox="allow-scripts allow-forms allow-popups"
+      title={title}
+      style={FILL}
+      onLoad={() => onLoad()}
+    />
+  );
+}
 
+async function fetchPage(
+  uri: string,
+  formBody?: URLSearchParams,
+): Promise<string> {
+  if (!online.current()) throw new Error('The device is offline');
+  const response = await fetch(uri, {
+    method: formBody ? 'POST' : 'GET',
+    body: formBody,
+  });
+  if (!response.ok)
+    throw new Error(`Expected a 2xx status, received ${response.status}`);
+  return response.text();
+}
+
+/**
+ * A phone's web view is a top-level window, but the server's pages refuse to load in a frame.
+ * So the page is fetched and shown without scripts, and its form is posted back to `uri`.
+ */
+function FetchedFrame({
+  uri,
+  title,
+  onLoad,
+  onError,
+}: FrameProps & { uri: string }): ReactElement | null {
+  const [html, setHtml] = useState<string>();
+  const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    fetchPage(uri).then(setHtml, () => reportError());
+  }, [uri]);
+
+  function submitForm(event: SubmitEvent): void {
+    event.preventDefault();
+    const formBody = new URLSearchParams();
+    const form = event.target as HTMLFormElement;
+    for (const { name, value } of form.querySelectorAll<HTMLInputElement>(
+      '[name]',
+    ))
+      formBody.append(name, value);
+    fetchPage(uri, formBody).then(setHtml, () => onError());
+  }
+
+  if (html === undefined) return null;
+  return (
+    <iframe
+      srcDoc={html}
+      sandbox="allow-forms allow-same-origin"
+      title={title}
+      style={FILL}
+      onLoad={({ currentTarget }) => {
+        currentTarget.contentDocument?.addEventListener('submit', submitForm);
+        onLoad();
+      }}
+    />
+  );
+}
+
+export function WebView({ source, ...props }: WebViewProps): ReactElement {
   return (
     <View style={{ flex: 1 }}>
-      {reachable && (
-        <iframe {...page} title={title} style={FILL} onLoad={() => onLoad()} />
+      {'uri' in source ? (
+        <FetchedFrame uri={source.uri} {...props} />
+      ) : (
+        <InlineFrame html={source.html} {...props} />
       )}
     </View>
   );
