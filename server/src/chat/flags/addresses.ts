@@ -80,6 +80,8 @@ export function createAddressMatcher(
     pathsByHost.set(host, [...(pathsByHost.get(host) ?? []), path]);
   }
 
+  if (pathsByHost.size === 0) return () => false;
+
   return address => {
     const parsedAddress = parseAddress(address);
     if (!parsedAddress) return false;

@@ -37,8 +37,9 @@ const RULES: readonly Rule[] = [
 const ENGLISH_LANGUAGE_TAG = /^en(?:-|$)/i;
 const MAX_MATCH_CODE_POINTS = 100;
 
-function truncateMatch({ rule, match }: FlagReason): FlagReason {
-  if (match === undefined) return { rule };
+function truncateMatch(reason: FlagReason): FlagReason {
+  const { rule, match = '' } = reason;
+  if (match.length <= MAX_MATCH_CODE_POINTS) return reason;
   return { rule, match: [...match].slice(0, MAX_MATCH_CODE_POINTS).join('') };
 }
 

@@ -17,7 +17,7 @@ const LITERAL_USES = [
   'chinks? (?:in (?:the|their|his|her|its|our) armou?r|of light)',
   'winners? (?:and|or) losers?|lucky losers?|losers? (?:of|bracket|plays?|faces?)',
   'trash talk|garbage time|(?:trash|garbage) (?:cans?|bags?|trucks?|collection)|rat race|guinea pigs?',
-  'cum laude|homo sapiens|maine coon|spick and span|cock up|knee jerk|head butt|dumb luck|april fools?',
+  'cum laude|homo sapiens|maine coon|spick and span|cock up|knee jerk|head butt|sick (?:of|and tired)|dumb luck|april fools?',
 ];
 
 export const HARMLESS_IDIOMS = new RegExp(

@@ -3,7 +3,7 @@ import { OFFENSIVE_WORDS } from './vocabulary';
 
 /** Stems that form new words freely. The boundaries exclude names such as Yamashita and Shittu. */
 const OFFENSIVE_STEM =
-  /fuck|bitch|\bshit(?:e|s|t?y|ting|h[eo]|bag|f|l|p)|(?<!mi)shits?\b|(?:lib|left|trump|conserva|repub|demo)t[au]rd|\bd[eu]m[a-z]{1,2}(?:crap|nrat)/;
+  /fuck|bitch|\bshit(?:e|s|t?y|ting|h[eo]|bag|f|l|p)|(?<!mi)shits?\b|(?:lib|left|trump|conserva|repub|dem[ao]?)t[au]rd|\bd[eu]m[a-z]{1,2}(?:crap|nrat)/;
 const STRETCHED_LETTERS = /([a-z])\1\1+/g;
 
 function hasStretchedLetters(text: string): boolean {

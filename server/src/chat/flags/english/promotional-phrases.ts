@@ -12,7 +12,7 @@ const AMOUNT =
 const CRYPTO = '(?:crypto|bitcoins?|btc|eth|usdt|forex|binary options?|nfts?)';
 
 const OWN_CONTENT = [
-  `my ${OPTIONAL_WORDS}${CHANNEL}|(?:our|new|gaming) (?:you ?tube )?${CHANNEL}(?! \\d| tunnel| crossings?)`,
+  `my ${OPTIONAL_WORDS}${CHANNEL}|(?:our|new|gaming) (?:you ?tube )?${CHANNEL}(?! \\d| of | tunnel| crossings?)`,
   'my (?:you ?tube|yt|twitch|soundcloud|patreon|mixtape|vid(?:eo)?s|covers|referral|promo code)',
   `my (?:new(?:est)?|latest|first) ${CONTENT}`,
   `che[ck]{1,3}(?:ing)? ?out (?:my|our)|che[ck]{1,3} (?:me|us|them|em) out`,

@@ -22,6 +22,8 @@ function getKeyPrefix(text: string): string {
 
 /** Flags the second copy of a text from one reader, or the third copy of a short text. */
 export function flagRepeat({ text, recentTexts }: RuleInput): FlagReason[] {
+  if (recentTexts.length === 0) return [];
+
   // Comparing prefixes excludes most texts without computing their whole keys.
   const prefix = getKeyPrefix(text);
   const candidates = recentTexts.filter(recentText => {
