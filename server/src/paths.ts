@@ -1,11 +1,9 @@
 import path from 'node:path';
 
-// This file is in src/ and its bundle is in dist/, so the same relative paths work for both.
+// The source is in server/src and its bundle in dist/bin. Both have a sibling `migrations` directory.
 export const MIGRATIONS_DIRECTORY = path.join(
   import.meta.dirname,
   '../migrations',
 );
-export const EMBED_SCRIPT_PATH = path.join(
-  import.meta.dirname,
-  '../dist/embed.js',
-);
+/** Exists only in the build. */
+export const EMBED_SCRIPT_PATH = path.join(import.meta.dirname, '../embed.js');

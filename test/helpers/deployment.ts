@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { bundleServer } from '../../server/bundle';
@@ -19,12 +19,7 @@ const SERVER_DIRECTORY = path.join(import.meta.dirname, '../../server');
 async function buildPrivateCopy() {
   await mkdir(path.join(SERVER_DIRECTORY, '.dev'), { recursive: true });
   const directory = await mkdtemp(path.join(SERVER_DIRECTORY, '.dev/build-'));
-  await symlink(
-    path.join(SERVER_DIRECTORY, 'migrations'),
-    path.join(directory, 'migrations'),
-    'junction',
-  );
-  await bundleServer(path.join(directory, 'dist'));
+  await bundleServer(directory);
   return directory;
 }
 
@@ -33,7 +28,7 @@ async function startServerProcess(
   env: Record<string, string>,
 ) {
   const url = `http://127.0.0.1:${env.PORT}`;
-  const child = spawn(process.execPath, ['dist/main.js'], {
+  const child = spawn(process.execPath, ['bin/main.js'], {
     cwd: directory,
     env,
     stdio: ['ignore', process.env.TEST_LOG ? 'inherit' : 'ignore', 'inherit'],
@@ -76,7 +71,7 @@ export async function startDeployment(
 
   /** Runs an operator command. Rejects when its exit code is not 0. */
   function runAdmin(...args: string[]) {
-    return promisify(execFile)(process.execPath, ['dist/admin.js', ...args], {
+    return promisify(execFile)(process.execPath, ['bin/admin.js', ...args], {
       cwd: directory,
       env,
     });
