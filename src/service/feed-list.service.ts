@@ -46,6 +46,8 @@ export interface FeedList<Item, Extra>
   extends Observed<FeedListState<Item, Extra>>, ListControls {
   /** Lets go of all but the first rows. The rest can be paged in again. */
   trim(size: number): void;
+  /** Applies changes that the source's `select` left out earlier. */
+  applyChanges(changes: RowChange<string, Item>[]): void;
 }
 
 export interface ListHost extends Pick<Socket, 'listen'> {
@@ -136,10 +138,13 @@ export function createFeedList<Item extends Row, Extra>(
     isPaging = false;
   }
 
+  function applyRowChanges(changes: RowChange<string, Item>[]): void {
+    heard?.push(...changes);
+    if (list) show(withChanges(list, changes));
+  }
+
   function hear(changes: Change[]): void {
-    const own = select(changes);
-    heard?.push(...own);
-    if (list) show(withChanges(list, own));
+    applyRowChanges(select(changes));
     if (
       changes.some(
         ({ type }) => type === 'reset' || (type === 'ready' && isStale),
@@ -174,6 +179,7 @@ export function createFeedList<Item extends Row, Extra>(
     },
     reload,
     loadMore,
+    applyChanges: applyRowChanges,
     trim(size) {
       if (list) show(trimList(list, size, rule));
     },

@@ -20,6 +20,7 @@ import {
 } from '@/src/libs/event-shelves';
 import { throttle } from '@/src/libs/throttle';
 import type { Api } from '@/src/service/api.service';
+import { saveReadMark } from '@/src/service/chat.service';
 import * as events from '@/src/service/event.service';
 import type { Change } from '@/src/service/socket-line.service';
 import { createScoped } from './createScoped';
@@ -42,6 +43,8 @@ interface EventsState {
   step(eventId: string, step: events.EventStep): Promise<void>;
   remove(eventId: string): Promise<void>;
   purge(eventId: string): Promise<void>;
+  /** Never rejects: after a failure the chat stays unread. */
+  markChatRead(eventId: string): Promise<void>;
 }
 
 const api = (): Api => currentMember().session.api;
@@ -167,6 +170,11 @@ export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
       await events.purgeEvent(api(), eventId);
       take({ id: eventId, removed: true });
     },
+    markChatRead: eventId =>
+      saveReadMark(api(), eventId).then(
+        () => patch(eventId, { unreadChat: 0 }),
+        () => undefined,
+      ),
   };
 });
 

@@ -47,6 +47,7 @@ function rule(belongs: (post: PublicPost) => boolean): ListRule<PublicPost> {
 }
 
 const EVERY_POST = rule(() => true);
+const POST_LISTS = ['posts', 'pinned', 'keyMoments', 'linked'] as const;
 
 function wholeList(items: PublicPost[]): LiveList<PublicPost> {
   return listFrom({ items, next: null });
@@ -94,6 +95,29 @@ export function withChanges(
     keyMoments: apply(edition.keyMoments, post => post.keyMoment),
     linked: apply(edition.linked, post => post.id === edition.linkedId),
   };
+}
+
+function serializeContent(post?: PublicPost): string {
+  return JSON.stringify({ ...post, stamp: 0, commentCount: 0 });
+}
+
+/** False when the editions differ only in comment counts, which each post's comments draw by themselves. */
+export function needsRedraw(previous: Edition, next: Edition): boolean {
+  return (
+    previous.event !== next.event ||
+    POST_LISTS.some(name => {
+      const previousPosts = previous[name].items;
+      const nextPosts = next[name].items;
+      return (
+        previousPosts.length !== nextPosts.length ||
+        nextPosts.some(
+          (post, index) =>
+            post !== previousPosts[index] &&
+            serializeContent(post) !== serializeContent(previousPosts[index]),
+        )
+      );
+    })
+  );
 }
 
 export function withPage(

@@ -2,6 +2,7 @@ import type { Page } from '@pressrow/contract/api.type';
 import type { PublicPost } from '@pressrow/contract/public.type';
 import {
   editionOf,
+  needsRedraw,
   withChanges,
   withLink,
   withNewShown,
@@ -76,7 +77,12 @@ export function startReading(
   }
 
   feed.listen({
-    changes: changes => revise(current => withChanges(current, changes)),
+    changes(changes) {
+      if (!edition) return;
+      const revised = withChanges(edition, changes);
+      if (needsRedraw(edition, revised)) revise(() => revised);
+      else edition = revised;
+    },
     reset(liveblog) {
       edition = editionOf(liveblog);
       signal = 'fine';

@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
+import { ChatLayout } from '../chat/chat-layout';
 import { LocaleContext, localeFor } from '../language/language';
 import type { Edition } from '../live/edition';
 import { LiveblogContext, type Shown } from './context';
@@ -27,7 +28,9 @@ export function LiveblogView({
         {edition ? (
           <LiveblogContext.Provider value={{ ...shown, edition }}>
             <Masthead />
-            <Coverage />
+            <ChatLayout>
+              <Coverage />
+            </ChatLayout>
           </LiveblogContext.Provider>
         ) : (
           <Unavailable

@@ -6,9 +6,12 @@ import { Button } from './button';
 /** Floats over the top of a list that holds still. Put it after the list, in the same view. */
 export function NewPill({
   count,
+  label,
   onPress,
 }: {
   count: number;
+  /** Replaces "3 new". */
+  label?: string;
   onPress(): void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function NewPill({
       <Button
         size="small"
         icon="arrow-up"
-        label={t('common.newCount', { count })}
+        label={label ?? t('common.newCount', { count })}
         className="shadow-md"
         onPress={onPress}
       />

@@ -13,6 +13,8 @@ interface SwipeRowProps {
   leading?: IconAction;
   /** Shown on the right, and run by a swipe to the left. */
   trailing?: IconAction;
+  /** Turns the gesture off without remounting the row, which leaving out both actions does. */
+  disabled?: boolean;
 }
 
 function Underlay({ icon, label, isDestructive }: IconAction): ReactNode {
@@ -33,6 +35,7 @@ function Underlay({ icon, label, isDestructive }: IconAction): ReactNode {
 export function SwipeRow({
   leading,
   trailing,
+  disabled,
   children,
 }: PropsWithChildren<SwipeRowProps>): ReactNode {
   const row = useRef<SwipeableMethods>(null);
@@ -42,6 +45,7 @@ export function SwipeRow({
   return (
     <Swipeable
       ref={row}
+      enabled={!disabled}
       overshootLeft={false}
       overshootRight={false}
       renderLeftActions={leading && (() => <Underlay {...leading} />)}
