@@ -1,6 +1,7 @@
 import type { AnalyticsNotice } from './analytics.type';
 import type { ErrorDetail } from './api.type';
 import type { ChatChange, ChatSocketRequests } from './chat.type';
+import type { ConnectionNotice } from './connection.type';
 import type { EventRecord } from './event.type';
 import type { Post } from './post.type';
 import type { SocialChange } from './social.type';
@@ -53,6 +54,7 @@ export type Notice =
   | { type: 'ready' }
   | { type: 'reset' }
   | AnalyticsNotice
+  | ConnectionNotice
   | SupportNotice;
 
 /** What a console may send, by type. */

@@ -5,9 +5,11 @@ import { createLogger } from '../../server/src/platform/logger';
 import { createSmtpMailer } from '../../server/src/platform/mailer';
 import { parseSettings } from '../../server/src/platform/settings';
 import { FEATURES } from '../features';
+import { NETWORKS_PATH } from '../features/social';
 import { seedOnce } from '../launch/database';
 import { placesFrom } from '../launch/places';
 import { listen } from '../listen';
+import { buildStandInEndpoints } from '../networks/stand-in-endpoints';
 import { DESK_PATH } from '../page/page-api';
 import { APP_LINK_PATH } from '../preview/addresses';
 import { takeMailedCode } from '../sample/mailed-code';
@@ -55,6 +57,9 @@ const options: ServerOptions = {
   logger: createLogger('warn'),
   appLinkBase: endpoints.page.url + APP_LINK_PATH,
   embedScript: await bundleEmbed(),
+  networkEndpoints: buildStandInEndpoints(
+    endpoints.standIns.url + NETWORKS_PATH,
+  ),
 };
 const server = await startServer(
   Object.assign(options, ...additions.map(addition => addition?.options)),

@@ -26,6 +26,9 @@ import { migrateDatabase } from './platform/migrations';
 import { createPlatform } from './platform/platform';
 import type { PlatformOptions } from './platform/platform.type';
 import { registerPosts } from './posts/post.routes';
+import { listEmbedOrigins } from './social/networks/embed-url';
+import type { NetworkEndpoints } from './social/networks/network-endpoints';
+import { createSocialClients } from './social/networks/social-clients';
 import { createSocialPostExtension } from './social/social-post-extension';
 import { registerSocial } from './social/social.routes';
 import { createSportsPostExtension } from './sports/sports-post-extension';
@@ -36,6 +39,7 @@ import { registerTeam } from './team/team.routes';
 export interface ServerOptions extends PlatformOptions {
   /** The JavaScript served at /embed.js. */
   embedScript: string;
+  networkEndpoints: NetworkEndpoints;
 }
 
 export interface RunningServer {
@@ -53,6 +57,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND;
 
 function createContext({
   embedScript,
+  networkEndpoints,
   ...platformOptions
 }: ServerOptions): AppContext {
   const platform = createPlatform(platformOptions);
@@ -61,6 +66,7 @@ function createContext({
     api: Router(),
     rawApi: Router(),
     live: createLiveService(platform),
+    social: createSocialClients(platform, networkEndpoints),
     postExtensions: [],
     userRateLimiter: createUserRateLimiter(),
   };
@@ -111,7 +117,14 @@ export async function startServer(
   const context = createContext(options);
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createRequestListener(context, createExpressApp(context, context)),
+    createRequestListener(
+      context,
+      createExpressApp(
+        context,
+        context,
+        listEmbedOrigins(options.networkEndpoints),
+      ),
+    ),
   );
   const stopTasks: StopTask[] = [startSocketServer(context, httpServer)];
   for (const startTask of context.backgroundTasks)

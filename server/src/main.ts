@@ -3,6 +3,7 @@ import { startServer } from './app';
 import { EMBED_SCRIPT_PATH } from './paths';
 import { createProductionOptions } from './platform/platform';
 import { loadSettings } from './platform/settings';
+import { PRODUCTION_NETWORK_ENDPOINTS } from './social/networks/network-endpoints';
 
 function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   return new Promise(resolve =>
@@ -15,6 +16,7 @@ try {
   const server = await startServer({
     ...options,
     embedScript: await readFile(EMBED_SCRIPT_PATH, 'utf8'),
+    networkEndpoints: PRODUCTION_NETWORK_ENDPOINTS,
   });
   options.logger.info({ port: server.port }, 'Listening');
   options.logger.info(

@@ -1,4 +1,6 @@
 import { bundleEmbed } from '@pressrow/embed/bundle';
+import { listen } from '../../dev/listen';
+import { buildStandInEndpoints } from '../../dev/networks/stand-in-endpoints';
 import {
   startServer,
   type RunningServer,
@@ -42,6 +44,9 @@ export async function startTestServer({
   const mails: Mail[] = [];
   const logLines: string[] = [];
   const clock = createAdjustableClock();
+  const unavailableNetworks = await listen((_request, response) =>
+    response.writeHead(503).end(),
+  );
   const options: ServerOptions = {
     settings: parseSettings({ ...env, ...envOverrides }),
     clock,
@@ -54,6 +59,9 @@ export async function startTestServer({
     }),
     appLinkBase: 'pressrow://',
     embedScript: await bundleEmbed(),
+    networkEndpoints: buildStandInEndpoints(
+      `http://127.0.0.1:${unavailableNetworks.port}`,
+    ),
     ...overrides,
   };
   const primary = await startServer(options);
@@ -94,6 +102,7 @@ export async function startTestServer({
     },
     async close() {
       await Promise.all(instances.map(instance => instance.close()));
+      await unavailableNetworks.close();
       await removeResources();
     },
   };

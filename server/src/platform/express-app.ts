@@ -25,13 +25,17 @@ function createJsonParser(limit: string): RequestHandler {
   return express.json({ limit, type: () => true });
 }
 
-function createSecurityHeaders(publicUrl: string): RequestHandler {
+function createSecurityHeaders(
+  publicUrl: string,
+  frameOrigins: string[],
+): RequestHandler {
   const ownSources = ["'self'", new URL(publicUrl).origin];
   return helmet({
     // Publishers' pages load the script and the media from another origin.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       directives: {
+        frameSrc: frameOrigins,
         imgSrc: [...ownSources, 'data:'],
         mediaSrc: ownSources,
         upgradeInsecureRequests: null,
@@ -41,9 +45,11 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
   });
 }
 
+/** `frameOrigins` are the origins that a served page may load in a frame. */
 export function createExpressApp(
   { settings, logger }: Platform,
   { api, rawApi }: Routers,
+  frameOrigins: string[],
 ): Express {
   const handleError: ErrorRequestHandler = (error, _request, response, _next) =>
     sendError(response, error, logger);
@@ -57,7 +63,7 @@ export function createExpressApp(
       if (READER_PATH.test(request.url)) next();
       else logRequest(request, response, next);
     })
-    .use(createSecurityHeaders(settings.PUBLIC_URL))
+    .use(createSecurityHeaders(settings.PUBLIC_URL, frameOrigins))
     .use(cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }))
     .use(rawApi)
     .use(['/public', '/auth'], createJsonParser('64kb'))

@@ -23,6 +23,7 @@ export interface Settings extends NetworkCredentials {
   LOG_LEVEL: LevelWithSilent;
   /** Lower-case host names or IP addresses. */
   FEED_ALLOW_HOSTS: string[];
+  META_GRAPH_VERSION: string;
   SPORTS_FEED_KEY?: string;
   SUPPORT_EMAIL?: string;
 }
@@ -54,6 +55,9 @@ const settingsSchema = Joi.object<Settings>({
     .lowercase()
     .custom((hosts: string) => hosts.split(/[\s,]+/).filter(Boolean))
     .default([]),
+  META_GRAPH_VERSION: text
+    .pattern(/^v\d+\.\d+$/, 'look like v25.0')
+    .default('v25.0'),
   SPORTS_FEED_KEY: text,
   SUPPORT_EMAIL: text.email({ tlds: false, minDomainSegments: 1 }),
   TWITTER_CLIENT_ID: text,

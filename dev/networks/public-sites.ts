@@ -1,0 +1,102 @@
+import escapeHtml from 'escape-html';
+import { Router, type RequestHandler } from 'express';
+import type { StandInPost } from './post-store';
+import { drawImage, renderEmbedPage } from './stand-in-pages';
+import type { StandInState } from './stand-in.type';
+
+const EMBED_PATHS = {
+  X: '/platform.twitter.com/embed',
+  Facebook: '/www.facebook.com/plugins',
+  Instagram: '/www.instagram.com/p',
+  YouTube: '/www.youtube-nocookie.com/embed',
+  Reddit: '/embed.reddit.com',
+};
+
+function renderRss(handle: string, posts: StandInPost[]): string {
+  const items = posts.map(
+    post => `<item><guid isPermaLink="false">${post.id}</guid><title>${escapeHtml(post.text)}</title>
+      <link>https://${handle}.example/${post.id}</link><pubDate>${new Date(post.postedAt).toUTCString()}</pubDate></item>`,
+  );
+  return `<?xml version="1.0"?><rss version="2.0"><channel><title>${escapeHtml(posts[0]?.name ?? handle)}</title>${items.join('')}</channel></rss>`;
+}
+
+/** Serves all that needs no token: consent pages, oEmbed, embeds, short links, images and feeds. */
+export function createPublicSites(state: StandInState): Router {
+  const routes = Router();
+
+  function findPostInUrl(url: string): StandInPost | undefined {
+    return decodeURIComponent(url)
+      .split(/[/?=&]/)
+      .map(state.findPost)
+      .find(Boolean);
+  }
+
+  function createOembedHandler(
+    toOembed: (post: StandInPost) => object,
+  ): RequestHandler {
+    return (request, response) => {
+      const post = findPostInUrl(request.url);
+      if (!post) return response.status(404).send('Not Found');
+      return post.isProtected
+        ? response.status(403).json({ error: 'Not authorized' })
+        : response.json(toOembed(post));
+    };
+  }
+
+  for (const [networkName, path] of Object.entries(EMBED_PATHS))
+    routes.use(path, (request, response) =>
+      response.send(renderEmbedPage(networkName, findPostInUrl(request.url))),
+    );
+
+  return routes
+    .get(
+      '/x.com/i/oauth2/authorize',
+      state.createConsentHandler([
+        'response_type',
+        'code_challenge',
+        'code_challenge_method',
+      ]),
+    )
+    .get(
+      '/www.facebook.com/:version/dialog/oauth',
+      state.createConsentHandler([]),
+    )
+    .get(
+      '/accounts.google.com/o/oauth2/v2/auth',
+      state.createConsentHandler(['response_type']),
+    )
+    .get(
+      '/publish.x.com/oembed',
+      createOembedHandler(({ name, handle, text }) => ({
+        author_name: name,
+        author_url: `https://x.com/${handle}`,
+        html: `<blockquote class="twitter-tweet"><p dir="ltr">${escapeHtml(text)}</p>&mdash; ${escapeHtml(name)}</blockquote>`,
+      })),
+    )
+    .get(
+      '/www.youtube.com/oembed',
+      createOembedHandler(({ id, name, text }) => ({
+        title: text,
+        author_name: name,
+        thumbnail_url: state.getImageUrl(id),
+      })),
+    )
+    .get(
+      '/www.reddit.com/oembed',
+      createOembedHandler(({ handle, text }) => ({
+        title: text,
+        author_name: handle,
+      })),
+    )
+    .get('/t.co/:id', ({ params }, response) =>
+      response.redirect(301, `https://twitter.com/i/status/${params.id}`),
+    )
+    .get('/images/:seed.jpg', async ({ params }, response) =>
+      response.type('jpeg').send(await drawImage(params.seed)),
+    )
+    .get('/feeds/:handle.xml', ({ params: { handle } }, response) =>
+      response
+        .type('application/rss+xml')
+        .send(renderRss(handle, state.listPosts('news', handle))),
+    );
+}

@@ -1,0 +1,57 @@
+import { findLinks } from '@pressrow/contract/find-links';
+import type { SocialCard, SocialItem } from '@pressrow/contract/social.type';
+import type { AppContext } from '../../context.type';
+import { buildEmbedUrl } from '../networks/embed-url';
+
+/** `avatarUrl` and `mediaUrl` are the source's own URLs, which clients never receive. */
+export interface ItemRow extends Omit<SocialItem, 'links' | 'embedUrl'> {
+  lookupId: string | null;
+  sourceKeys: string[];
+  isAutoEligible: boolean;
+  isRemoved: boolean;
+}
+
+export const ITEM_COLUMNS = `id, event_id AS "eventId", network, external_id AS "externalId", lookup_id AS "lookupId",
+  source_keys AS "sourceKeys", author, author_handle AS "authorHandle", avatar_url AS "avatarUrl", text,
+  media_url AS "mediaUrl", media_alt AS "mediaAlt", permalink, format_iso(coalesce(posted_at, first_seen_at)) AS "postedAt",
+  posted_at IS NOT NULL AS "isDateKnown", state, post_id AS "postId", hold_reason AS "holdReason",
+  is_auto_eligible AS "isAutoEligible", is_queued AS "isQueued", is_removed AS "isRemoved", stamp, position`;
+
+/** Fields are listed one by one, so that a new column is private by default. */
+export function toSocialCard(
+  { settings, social }: AppContext,
+  row: ItemRow,
+): SocialCard {
+  const imageBaseUrl = `${settings.PUBLIC_URL}/files/social/${row.id}`;
+  return {
+    network: row.network,
+    externalId: row.externalId,
+    author: row.author,
+    authorHandle: row.authorHandle,
+    avatarUrl: row.avatarUrl && `${imageBaseUrl}/avatar.jpg`,
+    text: row.text,
+    links: findLinks(row.text),
+    mediaUrl: row.mediaUrl && `${imageBaseUrl}/media.jpg`,
+    mediaAlt: row.mediaAlt,
+    permalink: row.permalink,
+    embedUrl: buildEmbedUrl(social.endpoints, row),
+    postedAt: row.postedAt,
+    isDateKnown: row.isDateKnown,
+  };
+}
+
+export function toSocialItem(context: AppContext, row: ItemRow): SocialItem {
+  const { id, eventId, state, postId, holdReason, isQueued, stamp, position } =
+    row;
+  return {
+    id,
+    eventId,
+    ...toSocialCard(context, row),
+    state,
+    postId,
+    holdReason,
+    isQueued,
+    stamp,
+    position,
+  };
+}

@@ -1,0 +1,101 @@
+import type { SocialItem } from '@pressrow/contract/social.type';
+import type { EventActor } from '../../accounts/access';
+import type { AppContext } from '../../context.type';
+import { runEventTransaction } from '../../live/event-transaction';
+import type { Queryable } from '../../platform/database';
+import { runWithOptionalAccount } from '../connections/account-access';
+import { isNetworkError } from '../networks/network-error';
+import { sendRequest } from '../networks/network-request';
+import type { FetchedItem, ItemLink } from '../networks/network.type';
+import { lookUpRedditLink } from '../networks/reddit-lookup';
+import { insertItems, sanitizeItem } from './item-storage';
+import { toSocialItem, type ItemRow } from './item.projection';
+import {
+  buildItemQuery,
+  getItemRow,
+  ItemGoneError,
+  updateItemState,
+} from './item.queries';
+import { parsePastedLink } from './link-parser';
+
+const ITEM_BY_LINK_SQL = buildItemQuery(
+  'event_id = $1 AND network = $2 AND external_id = $3',
+);
+
+/** Returns `link` unchanged unless it is a t.co link that redirects. */
+async function expandShortLink(
+  { social }: AppContext,
+  link: ItemLink,
+): Promise<ItemLink> {
+  const { hostname, pathname } = new URL(link.permalink);
+  if (hostname !== 't.co') return link;
+  const response = await sendRequest(
+    social.endpoints.twitterShortLink + pathname,
+  ).catch(() => null);
+  const location = response?.headers.get('Location');
+  return location ? parsePastedLink(location) : link;
+}
+
+async function lookUpLink(
+  context: AppContext,
+  orgId: string,
+  link: ItemLink,
+): Promise<FetchedItem> {
+  const { network } = link;
+  if (network === 'news' || link.externalId.startsWith('share:')) return link;
+  if (network === 'reddit')
+    return lookUpRedditLink(context.social.endpoints, link);
+  const lookUp = context.social.adapters[network].lookUpLink;
+  return lookUp
+    ? runWithOptionalAccount(context, { orgId, network }, account =>
+        lookUp(account, link),
+      )
+    : link;
+}
+
+function findItemByLink(
+  db: Queryable,
+  eventId: string,
+  link: ItemLink,
+): Promise<ItemRow | undefined> {
+  return db.queryOptional(ITEM_BY_LINK_SQL, [
+    eventId,
+    link.network,
+    link.externalId,
+  ]);
+}
+
+/** Stores the linked post as an item, or as a plain link if its network cannot be read. A dismissed item becomes new again. */
+export async function importPastedLink(
+  context: AppContext,
+  { orgId, eventId }: EventActor,
+  pastedText: string,
+): Promise<{ item: SocialItem; isRepeat: boolean }> {
+  const link = await expandShortLink(context, parsePastedLink(pastedText));
+  const isRepeat = Boolean(await findItemByLink(context.db, eventId, link));
+  const fetchedItem = isRepeat
+    ? link
+    : await lookUpLink(context, orgId, link).catch((error: unknown) => {
+        if (isNetworkError(error, 'gone')) throw new ItemGoneError();
+        return link;
+      });
+
+  return runEventTransaction(context, eventId, async transaction => {
+    const { db } = transaction;
+    await insertItems(transaction, [
+      {
+        ...sanitizeItem(fetchedItem),
+        state: 'new',
+        sourceKeys: [],
+        isAutoEligible: false,
+      },
+    ]);
+    const { id, state } = await db.queryOne<ItemRow>(ITEM_BY_LINK_SQL, [
+      eventId,
+      fetchedItem.network,
+      fetchedItem.externalId,
+    ]);
+    if (state === 'dismissed') await updateItemState(transaction, [id], 'new');
+    return { item: toSocialItem(context, await getItemRow(db, id)), isRepeat };
+  });
+}
