@@ -24,7 +24,7 @@ export const chatStyles = /* css */ `
   .thread {
     display: flex;
     flex-direction: column;
-    height: 380px;
+    height: 340px;
     margin-bottom: 16px;
     border: 1px solid var(--line);
     background: var(--paper);
@@ -33,7 +33,7 @@ export const chatStyles = /* css */ `
   }
   .room {
     flex: 1;
-    height: clamp(320px, 78vh, 720px);
+    height: clamp(320px, 72vh, 720px);
     margin: 16px;
   }
   .room > .label {
@@ -54,6 +54,9 @@ export const chatStyles = /* css */ `
     overflow: auto;
     outline-offset: -2px;
     scrollbar-width: thin;
+  }
+  .messages > div {
+    margin-bottom: auto;
   }
   .message {
     display: block;

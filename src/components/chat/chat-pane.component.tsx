@@ -118,13 +118,9 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
         <ChatToolbar
           filter={filter}
           onChange={change => setListFilter({ ...listFilter, ...change })}
+          onOpenSearch={() => setSearchTerm('')}
         >
           {selectButton}
-          <IconButton
-            icon="search"
-            label={t('chat.search.open')}
-            onPress={() => setSearchTerm('')}
-          />
           <IconButton
             icon="sliders"
             label={t('chat.settings')}

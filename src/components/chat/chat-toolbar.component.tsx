@@ -17,6 +17,7 @@ interface ChatToolbarProps {
   /** Buttons for the end of the filter row. */
   children: ReactNode;
   onChange(change: MessageFilter): void;
+  onOpenSearch(): void;
 }
 
 /** A tab's pill stops at this count. A moderator needs the size of a backlog, so a larger one goes in the label. */
@@ -26,6 +27,7 @@ export function ChatToolbar({
   filter,
   children,
   onChange,
+  onOpenSearch,
 }: ChatToolbarProps): ReactNode {
   const { t } = useTranslation();
   const counts = useMessageCounts();
@@ -42,25 +44,36 @@ export function ChatToolbar({
 
   return (
     <>
-      <TopTabs>
-        {LISTED_STATES.map(state => {
-          const count = counts?.[state] ?? 0;
-          const fitsPill = count <= MAX_PILL_COUNT;
-          return (
-            <TopTab
-              key={state}
-              label={appendCount(
-                t(`chat.states.${state}`),
-                fitsPill ? 0 : count,
-              )}
-              count={fitsPill ? count : 0}
-              isQuiet={state !== 'pending'}
-              isChosen={state === filter.state}
-              onPress={() => onChange({ state })}
-            />
-          );
-        })}
-      </TopTabs>
+      <View className="flex-row">
+        <View className="flex-1">
+          <TopTabs>
+            {LISTED_STATES.map(state => {
+              const count = counts?.[state] ?? 0;
+              const fitsPill = count <= MAX_PILL_COUNT;
+              return (
+                <TopTab
+                  key={state}
+                  label={appendCount(
+                    t(`chat.states.${state}`),
+                    fitsPill ? 0 : count,
+                  )}
+                  count={fitsPill ? count : 0}
+                  isQuiet={state !== 'pending'}
+                  isChosen={state === filter.state}
+                  onPress={() => onChange({ state })}
+                />
+              );
+            })}
+          </TopTabs>
+        </View>
+        <View className="justify-center border-b border-line">
+          <IconButton
+            icon="search"
+            label={t('chat.search.open')}
+            onPress={onOpenSearch}
+          />
+        </View>
+      </View>
       <View className="flex-row items-center border-b border-line">
         <ScrollView
           horizontal

@@ -11,7 +11,10 @@ function formatFlagReason(
   reportCount: number,
 ): string {
   const label = i18n.t(`chat.flags.${rule}`, { count: reportCount });
-  return match ? i18n.t('chat.flags.withMatch', { rule: label, match }) : label;
+  // A link is plain to see in the text, and can be hundreds of characters long.
+  return match && rule !== 'link'
+    ? i18n.t('chat.flags.withMatch', { rule: label, match })
+    : label;
 }
 
 /** Returns the latest decision and who made it, or the state of a message that has none. */

@@ -43,7 +43,9 @@ function NewMessagesPill({
   const count = useObserved(queue.newCount);
   const label =
     count >= MAX_DEFERRED_CHANGES ? t('chat.manyNew', { count }) : undefined;
-  return <NewPill count={count} label={label} onPress={onPress} />;
+  return (
+    <NewPill count={count} label={label} edge="bottom" onPress={onPress} />
+  );
 }
 
 export function MessageList({

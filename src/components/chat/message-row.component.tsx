@@ -57,7 +57,9 @@ export const MessageRow = memo(function MessageRow({
       trailing={rejectAction}
       disabled={!hasActions}
     >
+      {/* The key stops a press or focus from carrying over to the next message when the list recycles this row. */}
       <View
+        key={message.id}
         role="article"
         className={`border-b border-line ${isSelected ? 'bg-tint' : 'bg-surface'}`}
       >
