@@ -29,7 +29,7 @@ test.for([
   ['12.5', 'JPY', 'JPY has 0 decimal places'],
   ['$12.00', 'EUR', '"$" is not a symbol of EUR'],
   ['12k', 'EUR', '"k" is not a symbol of EUR'],
-  ['1.2E+07', 'EUR', 'Must be an amount'],
+  ['1.2E+07', 'EUR', 'Scientific notation'],
   ['1,2,3', 'EUR', 'Must be an amount'],
   ['#N/A', 'EUR', 'Must be an amount'],
   ['99999999999999999', 'EUR', 'too large'],

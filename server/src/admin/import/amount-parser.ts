@@ -93,6 +93,8 @@ export function parseAmount(
   currency: string,
   columnSeparator?: DecimalSeparator,
 ): number {
+  if (/\dE[+-]?\d+$/i.test(text))
+    throw new ValueError('Scientific notation can hide digits. Format the column as a number');
   const digitCount = getMinorUnitDigits(currency);
   const { integerDigits, fractionDigits } = selectInterpretation(
     listInterpretations(text),

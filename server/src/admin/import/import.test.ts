@@ -76,13 +76,9 @@ describe('matches import', () => {
     );
   });
 
-  test('rejects an id in scientific notation', async ({ server }) => {
-    const filePath = await writeMatchesFile(
-      '2.02703E+11,Cup,City,Rovers,2027-03-01T18:30Z',
-    );
-    await expect(importMatches(server.db, filePath)).rejects.toThrow(
-      'has rounded this id',
-    );
+  test.for(['2.02703E+11', '1001.0', '1,001'])('rejects the reformatted id %s', async (id, { server }) => {
+    const filePath = await writeMatchesFile(`"${id}",Cup,City,Rovers,2027-03-01T18:30Z`);
+    await expect(importMatches(server.db, filePath)).rejects.toThrow('formatted this id as a number');
   });
 });
 

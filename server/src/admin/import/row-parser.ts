@@ -19,6 +19,15 @@ interface ParsedRow<Value> {
   value: Value;
 }
 
+const FORMATTED_NUMBER_PATTERNS = [
+  // 2.02703E+11
+  /^\d([.,]\d+)?E\+\d+$/i,
+  // 1001.0
+  /^\d+[.,]0+$/,
+  // 1,001
+  /^\d{1,3}([, ]\d{3})+([.,]0+)?$/,
+];
+
 export function createSchemaParser<Value>(
   schema: Joi.AnySchema<Value>,
 ): ValueParser<Value> {
@@ -33,11 +42,10 @@ export function createSchemaParser<Value>(
 export const parseName = createSchemaParser(sportsName);
 const parseKey = createSchemaParser(callerKey);
 
+/** Rejects a reformatted id, which would create a second record instead of updating the first. */
 export function parseExternalId(text: string): string {
-  if (/^\d([.,]\d+)?E\+\d+$/i.test(text))
-    throw new ValueError(
-      'A spreadsheet has rounded this id. Format the column as text',
-    );
+  if (FORMATTED_NUMBER_PATTERNS.some(pattern => pattern.test(text)))
+    throw new ValueError('A spreadsheet has formatted this id as a number. Format the column as text');
   return parseKey(text);
 }
 
