@@ -11,7 +11,6 @@ import { AppNavigator } from '@/src/navigations/AppNavigator';
 import { AuthProvider } from '@/src/providers/auth.provider';
 import { DeviceProvider } from '@/src/providers/device.provider';
 import { NewsroomProvider } from '@/src/providers/newsroom.provider';
-import { NotificationsProvider } from '@/src/providers/notifications.provider';
 import { OutboxProvider } from '@/src/providers/outbox.provider';
 import type { Device } from '@/src/types/device.type';
 
@@ -26,9 +25,7 @@ export default function App({ device }: { device: Device }): ReactNode {
               <AuthProvider>
                 <OutboxProvider Fallback={PendingState}>
                   <NewsroomProvider>
-                    <NotificationsProvider>
-                      <AppNavigator />
-                    </NotificationsProvider>
+                    <AppNavigator />
                   </NewsroomProvider>
                 </OutboxProvider>
               </AuthProvider>

@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import type { TeamMember } from '@pressrow/contract/team.type';
+import type { SampleNewsroom } from '../sample/newsroom';
 import type { DevFeature } from './feature.type';
 
 const POST_EVERY_MS = 8000;
@@ -10,6 +12,14 @@ const CLOSING_MINUTES = [
   '87 min: Marchetti goes down in the box. The referee has a long look and gives a goal kick.',
   '90 min: There will be five more minutes. Nobody is leaving for the ferry.',
 ];
+
+function inviteEditor(
+  { owner, orgId }: SampleNewsroom,
+  emailPrefix: string,
+): Promise<TeamMember> {
+  const email = `${emailPrefix}${randomInt(1000, 10_000)}@courier.test`;
+  return owner('POST', `/orgs/${orgId}/invites`, { email, role: 'editor' });
+}
 
 export const colleagues: DevFeature = {
   name: 'Colleagues',
@@ -28,13 +38,21 @@ export const colleagues: DevFeature = {
     },
     {
       label: 'Invite a new editor',
-      async press({ owner, orgId }) {
-        const email = `reporter${randomInt(1000, 10_000)}@courier.test`;
-        await owner('POST', `/orgs/${orgId}/invites`, {
-          email,
-          role: 'editor',
-        });
+      async press(newsroom) {
+        const { email } = await inviteEditor(newsroom, 'reporter');
         return `The invite for ${email} is in the mailbox.`;
+      },
+    },
+    {
+      label: 'Make an invite that is 8 days old',
+      async press(newsroom) {
+        const { id, email } = await inviteEditor(newsroom, 'latecomer');
+        // Setting the server's clock back would also expire the mail before it is sent.
+        await newsroom.server.context.db.execute(
+          `UPDATE members SET invite_expires_at = invite_expires_at - interval '8 days' WHERE id = $1`,
+          [id],
+        );
+        return `The expired invite for ${email} is in the mailbox.`;
       },
     },
   ],

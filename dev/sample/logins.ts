@@ -21,4 +21,9 @@ export const LOGINS = {
     name: 'Priya Raman',
     email: 'moderator@courier.test',
   },
+  staff: {
+    role: 'Support',
+    name: 'Noor Haddad',
+    email: 'support@pressrow.test',
+  },
 } satisfies Record<string, Login>;

@@ -11,6 +11,7 @@ import { CalendarPage } from '@/src/pages/calendar.page';
 import { EventsPage } from '@/src/pages/events.page';
 import { SettingsPage } from '@/src/pages/settings.page';
 import { SupportPage } from '@/src/pages/support.page';
+import { NotificationsProvider } from '@/src/providers/notifications.provider';
 import { SupportProvider, useSupport } from '@/src/providers/support.provider';
 import { useObserved } from '@/src/store/useObserved';
 import type { TabRoutes } from '@/src/types/route.type';
@@ -83,8 +84,10 @@ function BottomTabs(): ReactNode {
 
 export function TabNavigator(): ReactNode {
   return (
-    <SupportProvider>
-      <BottomTabs />
-    </SupportProvider>
+    <NotificationsProvider>
+      <SupportProvider>
+        <BottomTabs />
+      </SupportProvider>
+    </NotificationsProvider>
   );
 }

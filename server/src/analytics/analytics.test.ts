@@ -3,6 +3,7 @@ import type { Analytics } from '@pressrow/contract/analytics.type';
 import { DAY, HOUR } from '@pressrow/contract/time';
 import { expect } from 'vitest';
 import { test as apiTest } from '../../../test/helpers/api-fixtures';
+import { createReader } from '../../../test/helpers/chat';
 import {
   createHttpClient,
   requireSuccess,
@@ -255,13 +256,39 @@ test('cleanup deletes only the visits that are older than 31 days', async ({
   ).toEqual([{ visit_id: 'retained' }]);
 });
 
-test('live viewers are summed over server processes', async ({
+test('known reader traffic on two server processes gives exact figures', async ({
   server,
+  newsroom,
   liveblog,
 }) => {
   const replicaUrl = await server.startReplica();
+  const result = await newsroom.createPost(liveblog, { headline: 'Result' });
+  const turnout = await newsroom.createPost(liveblog, { body: 'Turnout' });
+  await newsroom.createPost(liveblog, { body: 'Never viewed' });
+
+  await liveblog.sendReport({ seconds: 10, postIds: [result.id] });
+  await liveblog.sendReport({ seconds: 20, postIds: [result.id, turnout.id] });
+  await liveblog.sendReport({ seconds: 32, postIds: [result.id] }, replicaUrl);
+  await liveblog.sendReport({ seconds: 0 }, replicaUrl);
+  const firstReader = await createReader(server.url, liveblog, 'Ama');
+  const secondReader = await createReader(replicaUrl, liveblog, 'Bo');
+  await firstReader.sendMessage('Good evening');
+  await firstReader.sendMessage('What a result');
+  await secondReader.sendMessage('Any news from the north?');
   for (const serverUrl of [server.url, server.url, replicaUrl])
     await openReaderStream(serverUrl, liveblog.embedKey, 0);
   await waitUntil(async () => (await liveblog.getAnalytics()).liveViewers >= 3);
-  expect((await liveblog.getAnalytics()).liveViewers).toBe(3);
+
+  expect(await liveblog.getAnalytics()).toMatchObject({
+    liveViewers: 3,
+    pageViews: 4,
+    // 62 seconds over 4 sessions is 15.5.
+    avgSessionSec: 16,
+    chatMessages: 3,
+    newReaders: 2,
+    topPosts: [
+      { id: result.id, summary: 'Result', views: 3 },
+      { id: turnout.id, summary: 'Turnout', views: 1 },
+    ],
+  });
 });

@@ -69,7 +69,9 @@ function mergeReports(reports: EventVisitReport[]): EventVisitReport[] {
 export function createVisitRecorder({
   db,
   clock,
-}: Platform): (report: EventVisitReport) => Promise<void> {
+}: Pick<Platform, 'db' | 'clock'>): (
+  report: EventVisitReport,
+) => Promise<void> {
   const queuedReports: EventVisitReport[] = [];
 
   const flushQueue = coalesceCalls(async () => {
