@@ -108,6 +108,8 @@ export interface RulePreview {
   items: SocialItem[];
   matchCount: number;
   scannedCount: number;
+  /** True when a keyword or hashtag lets any author match. */
+  isOpenToAnyone: boolean;
 }
 
 export interface SocialSettings {

@@ -5,7 +5,11 @@ const SUMMARY_PATTERN = /^.{0,109}(?= |$)|^.{109}\p{M}*/u;
 
 /** Returns the text that feeds and search engines use as the post's body. */
 export function getPostText(post: PublicPost): string {
-  return post.body;
+  const card = post.socialItem;
+  const cardText =
+    card &&
+    [card.author, card.text || card.permalink].filter(Boolean).join(': ');
+  return [post.body, cardText].filter(Boolean).join('\n\n');
 }
 
 /** Returns one line for lists, link previews and search engines, or '' when `post` has no text. */

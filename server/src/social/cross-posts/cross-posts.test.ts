@@ -7,10 +7,8 @@ import {
   connectNetwork,
   CREATE_POST_REQUESTS,
 } from '../../../../test/helpers/social';
-import {
-  test as base,
-  type SocialClient,
-} from '../../../../test/helpers/social-fixtures';
+import { type SocialClient } from '../../../../test/helpers/social-client';
+import { test as base } from '../../../../test/helpers/social-fixtures';
 import { waitUntil } from '../../../../test/helpers/wait-until';
 
 const BOTH_NETWORKS = { twitter: true, facebook: true };

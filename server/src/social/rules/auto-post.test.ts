@@ -6,9 +6,9 @@ import {
 } from '../../../../test/helpers/social';
 import {
   createSocialClient,
-  test,
   type SocialClient,
-} from '../../../../test/helpers/social-fixtures';
+} from '../../../../test/helpers/social-client';
+import { test } from '../../../../test/helpers/social-fixtures';
 
 function addStories(networks: StandInNetworks, texts: string[], fields = {}) {
   for (const text of texts)

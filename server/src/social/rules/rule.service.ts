@@ -192,9 +192,9 @@ export async function previewRule(
   input: Partial<SocialRuleInput>,
 ): Promise<RulePreview> {
   const { db } = context;
-  const matchesRule = createRuleMatcher(
-    normalizeRule({ ...EMPTY_RULE, ...input }),
-  );
+  const rule = normalizeRule({ ...EMPTY_RULE, ...input });
+  assertRuleCanMatch(rule);
+  const matchesRule = createRuleMatcher(rule);
   const [{ rows }, isMuted, isAbusive] = await Promise.all([
     queryNewestItems(db, eventId, { limit: PREVIEW_SCAN_COUNT }),
     getSocialSettings(db, eventId).then(createMuteMatcher),
@@ -212,5 +212,8 @@ export async function previewRule(
       ),
     matchCount: matches.length,
     scannedCount: rows.length,
+    isOpenToAnyone:
+      (rule.keywords.length > 0 && !rule.sourcesOnly) ||
+      rule.sources.some(key => key.includes(':#')),
   };
 }

@@ -1,3 +1,4 @@
+import { getUrlNetwork } from '@pressrow/contract/social-host';
 import {
   SOCIAL_LIMITS,
   type SocialSettings,
@@ -7,7 +8,7 @@ import type { AppContext } from '../../context.type';
 import { runEventTransaction } from '../../live/event-transaction';
 import { toSocialItem, type ItemRow } from '../stream/item.projection';
 import { queryNewestItems, updateItemState } from '../stream/item.queries';
-import { getUrlNetwork, parseTypedUrl } from '../stream/typed-url';
+import { parseTypedUrl } from '../stream/typed-url';
 import {
   NEXT_QUEUED_ITEM_SQL,
   refreshAutoPostQueue,
@@ -49,7 +50,7 @@ function toAuthorName(text: string): string {
   const url = parseTypedUrl(text);
   const accountName =
     url &&
-    getUrlNetwork(url) !== 'news' &&
+    getUrlNetwork(url.href) !== 'news' &&
     /^\/@?([^/]+)/.exec(url.pathname)?.[1];
   return accountName ? `@${accountName}` : text;
 }

@@ -1,11 +1,12 @@
 import { unescape as unescapeQuery } from 'node:querystring';
+import { getUrlNetwork } from '@pressrow/contract/social-host';
 import {
   NETWORK_NAMES,
   type SocialNetwork,
   type SourceStatus,
 } from '@pressrow/contract/social.type';
 import { RuleViolationError } from '../../platform/http-error';
-import { getUrlNetwork, parseTypedUrl } from '../stream/typed-url';
+import { parseTypedUrl } from '../stream/typed-url';
 import { truncateText } from '../text-truncation';
 
 export interface Source extends Pick<
@@ -128,7 +129,7 @@ export function parseSource(text: string): Source {
   const url = parseTypedUrl(text.replace(/^feed:(\/\/)?/i, ''));
   if (!url)
     rejectSource(text, 'is not an @account, a #hashtag or a web address');
-  const network = getUrlNetwork(url);
+  const network = getUrlNetwork(url.href);
   if (network !== 'news' && !url.pathname.startsWith('/feeds/'))
     return toNetworkSource(network, getProfileName(network, url), text);
   url.hash = '';

@@ -2,10 +2,8 @@ import { DAY, MINUTE, SECOND } from '@pressrow/contract/time';
 import { expect } from 'vitest';
 import { listen } from '../../../../dev/listen';
 import { connectNetwork } from '../../../../test/helpers/social';
-import {
-  createSocialClient,
-  test,
-} from '../../../../test/helpers/social-fixtures';
+import { createSocialClient } from '../../../../test/helpers/social-client';
+import { test } from '../../../../test/helpers/social-fixtures';
 import { buildKeywordSources, parseSource } from './source-parser';
 
 test.for([

@@ -1,4 +1,5 @@
 import { findLinks } from '@pressrow/contract/find-links';
+import { getUrlNetwork } from '@pressrow/contract/social-host';
 import {
   NETWORK_NAMES,
   type SocialNetwork,
@@ -6,7 +7,7 @@ import {
 import { hashToken } from '../../platform/crypto';
 import { RuleViolationError } from '../../platform/http-error';
 import type { ItemLink } from '../networks/network.type';
-import { getUrlNetwork, parseTypedUrl } from './typed-url';
+import { parseTypedUrl } from './typed-url';
 
 /** Rebuilds the permalink from the parsed id, which drops tracking parameters. Returns undefined if `url` is no post. */
 type LinkParser = (url: URL) => Omit<ItemLink, 'network'> | undefined;
@@ -154,7 +155,7 @@ export function parsePastedLink(text: string): ItemLink {
       'That is not a web link. Copy the post’s link and paste it here',
       'url',
     );
-  const network = getUrlNetwork(url);
+  const network = getUrlNetwork(url.href);
   if (network === 'news') return toWebPageLink(url);
   if (network === 'facebook' && url.pathname === '/l.php')
     return parsePastedLink(url.searchParams.get('u') ?? '');

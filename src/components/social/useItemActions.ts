@@ -1,0 +1,74 @@
+import type { SocialItem } from '@pressrow/contract/social.type';
+import { useTranslation } from 'react-i18next';
+import { showFailure, showToast } from '@/src/libs/toast';
+import { useNewsroom } from '@/src/providers/newsroom.provider';
+import { confirm } from '@/src/store/useConfirm';
+import type { ItemStream } from './useItemStream';
+import { useSocialService } from './useSocialService';
+
+export interface ItemActions {
+  addItem(item: SocialItem): Promise<void>;
+  dismissItems(itemIds: string[]): Promise<void>;
+  /** Asks first if that takes the item off the blog. */
+  restoreItem(item: SocialItem): Promise<void>;
+  muteAuthor(name: string): Promise<void>;
+}
+
+export function useItemActions({
+  releaseItems,
+  reload,
+}: ItemStream): ItemActions {
+  const { t } = useTranslation();
+  const { me } = useNewsroom();
+  const service = useSocialService();
+
+  function showUndoToast(
+    message: string,
+    undoAction: () => Promise<unknown>,
+  ): void {
+    showToast(message, {
+      label: t('common.undo'),
+      onPress: () => undoAction().catch(showFailure),
+    });
+  }
+
+  return {
+    async addItem(item) {
+      releaseItems([item.id]);
+      const post = await service.addItem(item);
+      if (post.authorId !== me.id)
+        return showToast(t('social.item.alreadyAdded'));
+      showUndoToast(t('social.item.added'), () =>
+        service.applyItemAction(item.id, 'restore'),
+      );
+    },
+    async dismissItems(itemIds) {
+      releaseItems(itemIds);
+      const dismissedIds = await service.applyBulkAction(itemIds, 'dismiss');
+      if (dismissedIds.length === 0) return;
+      showUndoToast(
+        t('social.item.dismissed', { count: dismissedIds.length }),
+        () => service.applyBulkAction(dismissedIds, 'restore'),
+      );
+    },
+    async restoreItem({ id, state }) {
+      releaseItems([id]);
+      if (state === 'dismissed') {
+        await service.applyBulkAction([id], 'restore');
+        return;
+      }
+      const isConfirmed = await confirm({
+        title: t('social.item.removeTitle'),
+        message: t('social.item.removeMessage'),
+        confirmLabel: t('social.item.remove'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await service.applyItemAction(id, 'restore');
+    },
+    async muteAuthor(name) {
+      await service.muteAuthor(name);
+      await reload();
+      showToast(t('social.item.muted', { name }));
+    },
+  };
+}
