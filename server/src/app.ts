@@ -12,6 +12,7 @@ import {
 } from './audience/audience.routes';
 import { createChatPostExtension } from './chat/chat-post-extension';
 import { registerChat } from './chat/chat.routes';
+import { createIntakeListener } from './chat/intake.routes';
 import type { AppContext } from './context.type';
 import { registerEarnings } from './earnings/earnings.routes';
 import { registerEvents } from './events/event.routes';
@@ -115,16 +116,14 @@ export async function startServer(
   const { settings, logger } = options;
   await migrateDatabase(settings.DATABASE_URL, MIGRATIONS_DIRECTORY, logger);
   const context = createContext(options);
+  const expressApp = createExpressApp(
+    context,
+    context,
+    listEmbedOrigins(options.networkEndpoints),
+  );
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createRequestListener(
-      context,
-      createExpressApp(
-        context,
-        context,
-        listEmbedOrigins(options.networkEndpoints),
-      ),
-    ),
+    createRequestListener(context, createIntakeListener(context, expressApp)),
   );
   const stopTasks: StopTask[] = [startSocketServer(context, httpServer)];
   for (const startTask of context.backgroundTasks)

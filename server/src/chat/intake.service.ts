@@ -20,7 +20,7 @@ import {
 } from './intake.queries';
 import { deriveMessageId } from './message.queries';
 import { UnknownReaderError, type ReaderActor } from './reader.service';
-import type { FlaggerLoader } from './word-list.service';
+import { createFlaggerLoader } from './word-list.service';
 
 interface QueuedMessage {
   message: IncomingMessage;
@@ -106,10 +106,8 @@ async function storeBatch(
 }
 
 /** Group commit: the messages that arrive for an event during one transaction share the next. */
-export function createMessageIntake(
-  context: AppContext,
-  loadFlagger: FlaggerLoader,
-): SubmitMessage {
+export function createMessageIntake(context: AppContext): SubmitMessage {
+  const loadFlagger = createFlaggerLoader(context.db);
   const queuesByEventId = new Map<string, QueuedMessage[]>();
 
   async function commitBatch(

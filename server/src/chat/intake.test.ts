@@ -236,3 +236,22 @@ test('a pending message cannot be reported', async ({
   const { id } = await reader.sendMessage('Hello');
   expect((await reader.post(`/messages/${id}/report`)).status).toBe(404);
 });
+
+test.for([
+  { body: '{"text":', status: 400 },
+  { body: JSON.stringify({ text: 'a'.repeat(70_000) }), status: 413 },
+  { body: undefined, status: 422 },
+])(
+  'an unusable body gets $status',
+  async ({ body, status }, { server, chat }) => {
+    const response = await fetch(
+      `${server.url}/public/${chat.event.embedKey}/messages`,
+      {
+        method: 'POST',
+        headers: { Authorization: `Bearer ${chat.reader.token}` },
+        body,
+      },
+    );
+    expect(response.status).toBe(status);
+  },
+);

@@ -1,6 +1,8 @@
+import type { IncomingMessage } from 'node:http';
 import type { Reader, ReaderRecord } from '@pressrow/contract/chat.type';
 import type { EventActor } from '../accounts/access';
 import { incrementCounters } from '../analytics/counters';
+import type { AppContext } from '../context.type';
 import { isSameSecret, signText } from '../platform/crypto';
 import type { Queryable } from '../platform/database';
 import {
@@ -9,6 +11,7 @@ import {
   UnauthorizedError,
 } from '../platform/http-error';
 import type { Platform } from '../platform/platform.type';
+import { getBearerToken } from '../platform/request';
 import { parseUuid } from '../platform/validation';
 import { listReaderBans } from './ban.queries';
 
@@ -38,19 +41,21 @@ export function createReaderToken(
   return `${readerId}.${signText(secret, `reader:${orgId}:${readerId}`)}`;
 }
 
-/** Returns the reader id in `token`, or throws a 401 unless it was issued for `orgId`. */
-export function verifyReaderToken(
-  secret: string,
-  orgId: string,
-  token: string,
-): string {
+/** Throws a 401 unless the request's token was issued by the organisation that owns `embedKey`. */
+export async function authenticateReader(
+  { live, settings }: AppContext,
+  embedKey: string,
+  request: IncomingMessage,
+): Promise<ReaderActor> {
+  const { orgId, eventId } = await live.channels.openByEmbedKey(embedKey);
+  const token = getBearerToken(request);
   const readerId = parseUuid(token.split('.')[0]);
   if (
     !readerId ||
-    !isSameSecret(token, createReaderToken(secret, orgId, readerId))
+    !isSameSecret(token, createReaderToken(settings.SECRET, orgId, readerId))
   )
     throw new UnknownReaderError();
-  return readerId;
+  return { orgId, eventId, readerId };
 }
 
 /** Keeps only the letters and digits of `name`, without case, accents or width. */

@@ -3,16 +3,17 @@ import { runEventTransaction } from '../live/event-transaction';
 import type { EventTransaction } from '../live/live.type';
 import { NotFoundError } from '../platform/http-error';
 import { findBannedReaderIds } from './ban.queries';
-import type { Flagger } from './flags/flagger';
+import { createFlagger } from './flags/flagger';
 import { getMessage } from './message.queries';
 import type { ReaderActor } from './reader.service';
 
 const MAX_STORED_REPORTS = 100;
+/** Only its `reported` reason is used, which no word list affects. */
+const flagMessage = createFlagger({ blocked: [], allowed: [] });
 
 /** Counts one report for each reader and flags the message. It stays live. A banned reader's report is ignored. */
 export function reportMessage(
   context: AppContext,
-  flagMessage: Flagger,
   { eventId, readerId }: ReaderActor,
   messageId: string,
 ): Promise<void> {

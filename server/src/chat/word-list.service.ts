@@ -5,7 +5,7 @@ import { createFlagger, type Flagger } from './flags/flagger';
 import { getWordLists } from './word-list.queries';
 
 /** Returns the flagger for an organisation's current word lists. */
-export type FlaggerLoader = (orgId: string) => Promise<Flagger>;
+type FlaggerLoader = (orgId: string) => Promise<Flagger>;
 
 const MAX_CACHED_FLAGGERS = 200;
 

@@ -183,9 +183,11 @@ function createModeration({
         t(options.minutes ? 'chat.done.timeout' : 'chat.done.ban', {
           name: ban.readerName,
         }),
-        createUndoAction(() =>
-          sendReaderRequest(readerId, rows, chat.deleteBan(api, ban.id)),
-        ),
+        ban.by === userId
+          ? createUndoAction(() =>
+              sendReaderRequest(readerId, rows, chat.deleteBan(api, ban.id)),
+            )
+          : undefined,
       );
     },
 
@@ -209,9 +211,14 @@ function createModeration({
         chat.createPostFromMessage(api, message.id),
       );
       feed.apply([{ type: 'post.updated', ...asChange(post) }]);
+      // The post may have existed already, and Undo must not delete what has been added to it.
+      const isUntouched =
+        post.authorId === userId && post.stamp === post.position;
       showToast(
         t('chat.done.promote'),
-        createUndoAction(() => chat.deleteQuotingPost(api, post.id)),
+        isUntouched
+          ? createUndoAction(() => chat.deleteQuotingPost(api, post.id))
+          : undefined,
       );
     },
   };
