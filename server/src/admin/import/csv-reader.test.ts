@@ -32,6 +32,11 @@ test('line numbers count blank rows and line breaks within a value', async () =>
 });
 
 test.for([
+  [
+    'an unquoted delimiter before an empty column',
+    'match_id,name,note\n7,Lund, Zoë,',
+    'Line 2: The row has more values',
+  ],
   ['no content', '\n', 'is empty'],
   [
     'a missing column',

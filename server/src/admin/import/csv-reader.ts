@@ -110,8 +110,12 @@ function validateRow(row: RawRow, header: Header): LineError[] {
     return [
       { lineNumber, message: 'A quotation mark is unclosed or misplaced' },
     ];
-  if (values.slice(columnCount).some(Boolean)) {
-    const message = `The row has more values than the header's ${columnCount}. Put quotation marks around a value that contains "${header.delimiter}"`;
+  // An unquoted delimiter, as in 12,50, shifts the values after it even when the last of them is empty.
+  const hasExtraValues =
+    values.length > header.values.length ||
+    values.slice(columnCount).some(Boolean);
+  if (hasExtraValues) {
+    const message = `The row has more values than the header. Put quotation marks around a value that contains "${header.delimiter}"`;
     return [{ lineNumber, message }];
   }
   return [];
