@@ -60,7 +60,7 @@ export function SheetFrame({
               aria-level={2}
               variant="heading"
               numberOfLines={2}
-              className="flex-1"
+              className="min-w-0 flex-1"
             >
               {title}
             </Text>
