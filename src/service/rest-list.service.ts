@@ -27,7 +27,8 @@ export function createRestList<Item extends PositionedItem>(
     next: null,
     failure: null,
   });
-  let latestRequestId = 0;
+  let lastRequest = Promise.resolve();
+  let upsertCount = 0;
 
   async function appendNextPage({
     items,
@@ -52,22 +53,31 @@ export function createRestList<Item extends PositionedItem>(
     return page;
   }
 
-  /** Shows the result of `request`, unless a later request has started. */
-  async function applyRequest(request: Promise<Page<Item>>): Promise<void> {
-    const requestId = ++latestRequestId;
+  async function fetchOlderPage(): Promise<Page<Item>> {
+    const { items, next } = state.current();
+    const page = { items: items ?? [], next };
+    return next ? appendNextPage(page) : page;
+  }
+
+  async function runRequest(
+    fetchPage: () => Promise<Page<Item>>,
+  ): Promise<void> {
+    const initialUpsertCount = upsertCount;
     try {
-      const page = await request;
-      if (requestId !== latestRequestId) return;
+      const page = await fetchPage();
+      // `page` may lack an item that was upserted meanwhile. That upsert has queued a reload.
+      if (upsertCount !== initialUpsertCount) return;
       state.set({ ...page, failure: null });
       cache.write(path, page);
     } catch (failure) {
-      if (requestId === latestRequestId)
-        state.set({ ...state.current(), failure });
+      state.set({ ...state.current(), failure });
     }
   }
 
-  function reload(): Promise<void> {
-    return applyRequest(refetchPages());
+  /** Requests run one at a time, so that a reload and an older page never overwrite each other. */
+  function enqueueRequest(fetchPage: () => Promise<Page<Item>>): Promise<void> {
+    lastRequest = lastRequest.then(() => runRequest(fetchPage));
+    return lastRequest;
   }
 
   void cache.read<Page<Item>>(path).then(cachedPage => {
@@ -78,12 +88,10 @@ export function createRestList<Item extends PositionedItem>(
   return {
     current: state.current,
     subscribe: state.subscribe,
-    reload,
-    async loadMore() {
-      const { items, next } = state.current();
-      if (items && next) await applyRequest(appendNextPage({ items, next }));
-    },
+    reload: () => enqueueRequest(refetchPages),
+    loadMore: () => enqueueRequest(fetchOlderPage),
     upsertItem(item) {
+      upsertCount++;
       const otherItems = (state.current().items ?? []).filter(
         ({ id }) => id !== item.id,
       );
@@ -91,7 +99,7 @@ export function createRestList<Item extends PositionedItem>(
         (first, second) => second.position - first.position,
       );
       state.set({ ...state.current(), items });
-      void reload();
+      void enqueueRequest(refetchPages);
     },
   };
 }

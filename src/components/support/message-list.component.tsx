@@ -26,7 +26,13 @@ type MessageRow =
       isFirstOfDay: boolean;
     };
 
-/** Returns the rows newest first. A queued message that the server already lists is left out. */
+/** The list opens at its end, and follows new messages while it is within a fifth of its height from there. */
+const FOLLOW_AT_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
+
+/** Returns the rows oldest first. A queued message that the server already lists is left out. */
 function buildRows(
   messages: SupportMessage[],
   queue: QueuedSupportMessage[],
@@ -46,7 +52,7 @@ function buildRows(
       !moment(message.createdAt).isSame(olderMessage.createdAt, 'day');
     return { id: message.id, kind: 'sent', message, isFirstOfDay };
   });
-  return [...queuedRows.reverse(), ...sentRows];
+  return [...sentRows.reverse(), ...queuedRows];
 }
 
 export function MessageList({ thread }: { thread: SupportThread }): ReactNode {
@@ -66,16 +72,20 @@ export function MessageList({ thread }: { thread: SupportThread }): ReactNode {
   const lastQueuedId = queue.at(-1)?.clientId;
 
   useEffect(() => {
-    if (lastQueuedId) listRef.current?.scrollToOffset({ offset: 0 });
+    if (lastQueuedId) listRef.current?.scrollToEnd({ animated: false });
   }, [lastQueuedId]);
 
   return (
     <PagedList
       ref={listRef}
-      inverted
       list={{ ...messages, items: rows, next, failure }}
       tabIndex={0}
+      maintainVisibleContentPosition={FOLLOW_AT_BOTTOM}
+      // Older pages load at the start of this list, where other lists refresh.
+      onStartReached={messages.loadMore}
+      onEndReached={undefined}
       onRefresh={undefined}
+      ListFooterComponent={null}
       getItemType={row => row.kind}
       empty={
         <EmptyState
