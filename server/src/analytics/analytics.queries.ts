@@ -88,16 +88,20 @@ function rankPosts(
 ): Promise<Pick<TopPost, 'id' | 'views'>[]> {
   const rangeStart = getRangeStart(query);
   const firstMidnight = new Date(Math.ceil(rangeStart.getTime() / DAY) * DAY);
+  // LATERAL with LIMIT forces one key lookup for each post. With stale statistics, a plain join can be quadratic.
   return db.queryRows(
-    `SELECT posts.id, total.views
+    `SELECT post_id AS id, views
      FROM (
-       SELECT post_id, sum(views) AS views FROM post_view_buckets
-       WHERE event_id = $1 AND (
-         (granularity = 'hour' AND bucket_start >= $2 AND bucket_start < $3)
-         OR (granularity = 'day' AND bucket_start >= $3))
+       SELECT post_id, sum(views) AS views
+       FROM (
+         SELECT post_id, views FROM post_view_buckets
+         WHERE event_id = $1 AND granularity = 'hour' AND bucket_start >= $2 AND bucket_start < $3
+         UNION ALL
+         SELECT post_id, views FROM post_view_buckets
+         WHERE event_id = $1 AND granularity = 'day' AND bucket_start >= $3) bucket
        GROUP BY post_id) total
-     JOIN posts ON posts.id = total.post_id AND posts.event_id = $1 AND posts.is_public
-     ORDER BY total.views DESC, posts.position DESC LIMIT $4`,
+     CROSS JOIN LATERAL (SELECT position FROM posts WHERE id = post_id AND is_public LIMIT 1) post
+     ORDER BY views DESC, position DESC LIMIT $4`,
     [query.eventId, rangeStart, firstMidnight, TOP_POST_COUNT],
   );
 }
