@@ -59,7 +59,8 @@ export function createMessageQueue(
   /** Rows that stopped matching `filter` during the hold. */
   const retainedRows = new Map<string, ChatMessage>();
   const optimisticRows = new Map<string, ChatMessage>();
-  const searchResultIds = new Set<string>();
+  /** By id, as loaded. Approval changes a message's position, which must not move a search result. */
+  const searchResultPositions = new Map<string, number>();
   const holdReasons = new Set<HoldReason>();
   let maxRowCount = WINDOW_SIZE;
   let isHeld = false;
@@ -74,11 +75,14 @@ export function createMessageQueue(
         cursor,
         limit: QUEUE_PAGE_SIZE,
       });
-      if (filter.q) page.items.forEach(({ id }) => searchResultIds.add(id));
+      if (filter.q)
+        page.items.forEach(row =>
+          searchResultPositions.set(row.id, row.position),
+        );
       return page;
     },
     select: routeChanges,
-    rule: { belongs: isListed, position: row => row.position, oldestFirst },
+    rule: { belongs: isListed, position: getPosition, oldestFirst },
   });
 
   const flushDeferred = throttle(() => {
@@ -98,12 +102,17 @@ export function createMessageQueue(
   function isListed(message: ChatMessage): boolean {
     return (
       matchesFilter(message, filter) &&
-      (!filter.q || searchResultIds.has(message.id))
+      (!filter.q || searchResultPositions.has(message.id))
     );
   }
 
+  function getPosition({ id, position }: ChatMessage): number {
+    return searchResultPositions.get(id) ?? position;
+  }
+
   function compareRows(a: ChatMessage, b: ChatMessage): number {
-    return oldestFirst ? a.position - b.position : b.position - a.position;
+    const difference = getPosition(a) - getPosition(b);
+    return oldestFirst ? difference : -difference;
   }
 
   function updateRetainedRow(

@@ -4,6 +4,7 @@ import {
   clickSheetButton,
   expect,
   expectAccessible,
+  expectEventsScreen,
   flipSwitches,
   getButton,
   getField,
@@ -189,4 +190,21 @@ test.describe('with one pending message', () => {
     await expect(getButton(room, 'Send')).toBeDisabled();
     await expectAccessible(app);
   });
+});
+
+test('opening the chat clears the unread count in the events list', async ({
+  server,
+  newsroom,
+  openApp,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  await insertMessages(server.db, event.id, 3, 'pending');
+  const app = await openApp(newsroom.owner);
+  const unreadPill = app.getByRole('img', { name: /unread/ });
+  await expect(unreadPill).toHaveText('3');
+  await openConsole(app, event, 'Chat');
+  await expect(app.getByRole('tab', { name: 'Pending 3' })).toBeVisible();
+  await clickButton(app, 'Back');
+  await expectEventsScreen(app);
+  await expect(unreadPill).toHaveCount(0);
 });

@@ -13,8 +13,8 @@ export interface Sender {
   id: string;
   name: string;
   isBanned: boolean;
-  /** In any of the organisation's events. */
-  hasLiveMessage: boolean;
+  /** `holdNewReaders` is on, and they have no live message in any of the organisation's events. */
+  isHeldAsNew: boolean;
   lastSentAt: number;
   /** When their burst allowance is full again. */
   rateLimitResetAt: number;
@@ -96,6 +96,6 @@ export function getInitialState(
     moderationMode === 'pre' ||
     flagReasons.some(({ rule }) => rule === 'blocked-word') ||
     (chatControls.holdFlagged && flagReasons.length > 0) ||
-    (chatControls.holdNewReaders && !sender.hasLiveMessage);
+    sender.isHeldAsNew;
   return isHeld ? 'pending' : 'live';
 }

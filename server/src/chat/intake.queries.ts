@@ -28,7 +28,8 @@ interface BatchState {
 const SENDERS_SQL = `
   SELECT id, name, history.*,
     (SELECT true FROM bans WHERE reader_id = readers.id AND is_ban_active(bans, $1, $2) LIMIT 1) IS NOT NULL AS "isBanned",
-    (SELECT true FROM messages WHERE reader_id = readers.id AND state = 'live' ORDER BY event_id LIMIT 1) IS NOT NULL AS "hasLiveMessage"
+    $6 AND (SELECT true FROM messages WHERE reader_id = readers.id AND state = 'live' ORDER BY event_id LIMIT 1) IS NULL
+      AS "isHeldAsNew"
   FROM readers, LATERAL (
     SELECT coalesce(extract(epoch FROM max(created_at)) * 1000, 0) AS "lastSentAt",
       coalesce(extract(epoch FROM max(rate_limit_reset_at)) * 1000, 0) AS "rateLimitResetAt",
@@ -58,6 +59,7 @@ export async function loadBatchState(
       messages.map(message => message.readerId),
       messages.map(message => message.id),
       messages.flatMap(message => message.postId ?? []),
+      event.chatControls.holdNewReaders,
     ],
   );
   return {
