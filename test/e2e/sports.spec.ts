@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DAY } from '@pressrow/contract/time';
+import { DAY, SECOND } from '@pressrow/contract/time';
 import {
   createSportsFeed,
   GOAL_TEXT,
@@ -105,6 +105,55 @@ test('a skipped incident keeps its row in To review', async ({
   await expect(getButton(app, 'Approve')).toBeHidden();
 });
 
+test('a new incident appears above a queued one, and briefly disables the decisions', async ({
+  newsroom,
+  feed,
+  openApp,
+}) => {
+  const match = await feed.putMatch();
+  const event = await newsroom.createLiveEvent({
+    topic: 'sports',
+    matchId: match.id,
+  });
+  await feed.putIncident(match, 'corner', { text: 'Corner' });
+  const app = await openApp(newsroom.owner);
+  await app.clock.install();
+  await openConsole(app, event, 'Play-by-play');
+  await expect(getButton(app, 'Skip')).toBeEnabled();
+  await app.clock.pauseAt(Date.now() + 5 * SECOND);
+
+  await feed.putIncident(match, 'goal');
+  const skipButton = getButton(getPost(app, GOAL_TEXT), 'Skip');
+  await expect(skipButton).toBeDisabled();
+  await app.clock.resume();
+  await expect(skipButton).toBeEnabled();
+});
+
+test('a scrolled list holds a new incident behind a pill', async ({
+  newsroom,
+  feed,
+  openApp,
+}) => {
+  const match = await feed.putMatch();
+  const event = await newsroom.createLiveEvent({
+    topic: 'sports',
+    matchId: match.id,
+  });
+  for (let minute = 1; minute <= 8; minute++)
+    await feed.putIncident(match, `corner-${minute}`, {
+      text: `Corner ${minute}`,
+    });
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event, 'Play-by-play');
+  await app.getByText('Corner 8').hover();
+  await app.mouse.wheel(0, 400);
+  await expect(app.getByText('Corner 8')).not.toBeInViewport();
+
+  await feed.putIncident(match, 'goal');
+  await clickButton(app, '1 new');
+  await expect(getPost(app, GOAL_TEXT)).toBeInViewport();
+});
+
 test("the calendar lists a picked date in the viewer's zone", async ({
   newsroom,
   feed,
@@ -134,6 +183,8 @@ test('a match in the calendar starts a new event', async ({
   const app = await openApp(newsroom.owner);
   await app.getByText('Calendar', { exact: true }).click();
   await selectMatch(app, 'atletico', match.home);
+  await expect(app.getByRole('listitem')).toContainText('Tobi Adeyemi');
+  await expectAccessible(app);
   await clickSheetButton(app, 'New event for this match');
   await clickButton(app, 'Save');
   await expect(app.getByText('Covered')).toBeVisible();

@@ -25,13 +25,11 @@ function createSquad(
   nameList: string,
   shirtColor: string,
 ): { id: string; name: string; shirtColor: string }[] {
-  return nameList
-    .split(/,\s+/)
-    .map(name => ({
-      id: name.replace(/.* /, '').toLowerCase(),
-      name,
-      shirtColor,
-    }));
+  return nameList.split(/,\s+/).map(name => ({
+    id: name.replace(/.* /, '').toLowerCase(),
+    name,
+    shirtColor,
+  }));
 }
 
 export const ATHLETES = [

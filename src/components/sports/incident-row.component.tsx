@@ -16,7 +16,13 @@ import {
 import { useAsyncAction } from '@/src/store/useAsyncAction';
 import { IncidentHeader } from './incident-header.component';
 
-function DecisionButtons({ incidentId }: { incidentId: string }): ReactNode {
+interface IncidentRowProps {
+  incident: Incident;
+  /** Disables Approve and Skip. */
+  isLocked: boolean;
+}
+
+function DecisionButtons({ incident, isLocked }: IncidentRowProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useNewsroom().session;
   const { event, feed } = useConsole();
@@ -26,8 +32,8 @@ function DecisionButtons({ incidentId }: { incidentId: string }): ReactNode {
   function sendDecision(decision: IncidentDecision): Promise<void> {
     return runAction(async () => {
       setLastDecision(decision);
-      const incident = await decideIncident(api, incidentId, decision);
-      feed.apply([{ type: 'pbp.incident', ...asChange(incident) }]);
+      const decidedIncident = await decideIncident(api, incident.id, decision);
+      feed.apply([{ type: 'pbp.incident', ...asChange(decidedIncident) }]);
     });
   }
 
@@ -38,6 +44,7 @@ function DecisionButtons({ incidentId }: { incidentId: string }): ReactNode {
         size="small"
         label={t('sports.skip')}
         isBusy={isBusy && lastDecision === 'skip'}
+        disabled={isLocked}
         className="grow"
         onPress={() => sendDecision('skip')}
       />
@@ -46,7 +53,7 @@ function DecisionButtons({ incidentId }: { incidentId: string }): ReactNode {
         icon="check"
         label={t('sports.approve')}
         isBusy={isBusy && lastDecision === 'approve'}
-        disabled={event.status !== 'live'}
+        disabled={isLocked || event.status !== 'live'}
         className="grow"
         onPress={() => sendDecision('approve')}
       />
@@ -74,9 +81,8 @@ function DecisionResult({ state }: Pick<Incident, 'state'>): ReactNode {
 
 export const IncidentRow = memo(function IncidentRow({
   incident,
-}: {
-  incident: Incident;
-}): ReactNode {
+  isLocked,
+}: IncidentRowProps): ReactNode {
   const { t } = useTranslation();
   const { id, state, text } = incident;
   return (
@@ -96,7 +102,7 @@ export const IncidentRow = memo(function IncidentRow({
       <Text tone={state === 'skipped' ? 'muted' : 'ink'}>{text}</Text>
       {state === 'queued' ? (
         // The key resets the busy state when the list recycles this row.
-        <DecisionButtons key={id} incidentId={id} />
+        <DecisionButtons key={id} incident={incident} isLocked={isLocked} />
       ) : (
         <DecisionResult state={state} />
       )}

@@ -31,7 +31,11 @@ function TeamLine({ name }: { name: string }): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={name} icon="shield" size="small" />
-      <Text variant="title" numberOfLines={2} className="min-w-0 flex-1 leading-5">
+      <Text
+        variant="title"
+        numberOfLines={2}
+        className="min-w-0 flex-1 leading-5"
+      >
         {name}
       </Text>
     </View>

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { EventStatusBanner } from '@/src/components/console/event-status-banner.component';
 import { Banner } from '@/src/components/ui/banner';
 import { ChoiceChips } from '@/src/components/ui/chips';
-import { PagedList } from '@/src/components/ui/paged-list';
 import { EmptyState } from '@/src/components/ui/states';
 import { useIsWide } from '@/src/libs/theme';
 import { useConsole, useLiveList } from '@/src/providers/console.provider';
@@ -16,7 +15,7 @@ import {
 } from '@/src/service/sports.service';
 import type { Navigation } from '@/src/types/route.type';
 import type { Action } from '@/src/types/ui.type';
-import { IncidentRow } from './incident-row.component';
+import { IncidentList } from './incident-list.component';
 
 export function PlayByPlayPane(): ReactNode {
   const { t } = useTranslation();
@@ -94,11 +93,7 @@ export function PlayByPlayPane(): ReactNode {
           />
         </View>
       )}
-      <PagedList
-        list={list}
-        empty={emptyState}
-        renderItem={({ item }) => <IncidentRow incident={item} />}
-      />
+      <IncidentList key={String(isReviewing)} list={list} empty={emptyState} />
     </>
   );
 }

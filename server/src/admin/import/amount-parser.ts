@@ -94,7 +94,9 @@ export function parseAmount(
   columnSeparator?: DecimalSeparator,
 ): number {
   if (/\dE[+-]?\d+$/i.test(text))
-    throw new ValueError('Scientific notation can hide digits. Format the column as a number');
+    throw new ValueError(
+      'Scientific notation can hide digits. Format the column as a number',
+    );
   const digitCount = getMinorUnitDigits(currency);
   const { integerDigits, fractionDigits } = selectInterpretation(
     listInterpretations(text),

@@ -76,10 +76,17 @@ describe('matches import', () => {
     );
   });
 
-  test.for(['2.02703E+11', '1001.0', '1,001'])('rejects the reformatted id %s', async (id, { server }) => {
-    const filePath = await writeMatchesFile(`"${id}",Cup,City,Rovers,2027-03-01T18:30Z`);
-    await expect(importMatches(server.db, filePath)).rejects.toThrow('formatted this id as a number');
-  });
+  test.for(['2.02703E+11', '1001.0', '1,001'])(
+    'rejects the reformatted id %s',
+    async (id, { server }) => {
+      const filePath = await writeMatchesFile(
+        `"${id}",Cup,City,Rovers,2027-03-01T18:30Z`,
+      );
+      await expect(importMatches(server.db, filePath)).rejects.toThrow(
+        'formatted this id as a number',
+      );
+    },
+  );
 });
 
 describe('athletes import', () => {

@@ -45,7 +45,9 @@ const parseKey = createSchemaParser(callerKey);
 /** Rejects a reformatted id, which would create a second record instead of updating the first. */
 export function parseExternalId(text: string): string {
   if (FORMATTED_NUMBER_PATTERNS.some(pattern => pattern.test(text)))
-    throw new ValueError('A spreadsheet has formatted this id as a number. Format the column as text');
+    throw new ValueError(
+      'A spreadsheet has formatted this id as a number. Format the column as text',
+    );
   return parseKey(text);
 }
 
