@@ -4,6 +4,9 @@ import type { StandInPost } from './post-store';
 import { drawImage, renderEmbedPage } from './stand-in-pages';
 import type { StandInState } from './stand-in.type';
 
+/** The first posts on X and YouTube, which the adapters read to tell a deletion from an outage. */
+const CONTROL_POST_URL = /\/status\/20$|=jNQXAC9IVRw$/;
+
 const EMBED_PATHS = {
   X: '/platform.twitter.com/embed',
   Facebook: '/www.facebook.com/plugins',
@@ -35,6 +38,8 @@ export function createPublicSites(state: StandInState): Router {
     toOembed: (post: StandInPost) => object,
   ): RequestHandler {
     return (request, response) => {
+      if (CONTROL_POST_URL.test(String(request.query.url)))
+        return response.json({ version: '1.0' });
       const post = findPostInUrl(request.url);
       if (!post) return response.status(404).send('Not Found');
       return post.isProtected

@@ -11,18 +11,16 @@ export const socialStyles = /* css */ `
   .social figcaption,
   .social footer {
     display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
     gap: 0 10px;
     align-items: center;
     margin: 0;
     padding: 0;
   }
-  .social footer {
-    flex-wrap: wrap;
-    justify-content: space-between;
-  }
   .social figcaption p {
     display: grid;
-    flex: 1;
+    flex: 1 100px;
     justify-items: start;
     line-height: 1.25;
   }
@@ -44,7 +42,6 @@ export const socialStyles = /* css */ `
     cursor: pointer;
   }
   .social p + a {
-    max-width: 45%;
     text-align: right;
   }
   .social footer a {

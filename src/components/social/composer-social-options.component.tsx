@@ -8,7 +8,7 @@ import { ExpiredConnectionBanners } from '@/src/components/connections/expired-c
 import { useConnectionList } from '@/src/components/connections/useConnectionList';
 import { Chip } from '@/src/components/ui/chips';
 import { Text } from '@/src/components/ui/text';
-import { getNetworkName, NETWORK_ICONS } from '@/src/libs/social-networks';
+import { getNetworkName } from '@/src/libs/social-networks';
 import { useDebouncedRequest } from '@/src/store/useDebouncedRequest';
 import type { PostDraft } from '@/src/types/draft.type';
 import { ComposerLinkOffer } from './composer-link-offer.component';
@@ -75,12 +75,17 @@ export function ComposerSocialOptions({
   return (
     <>
       <View className="px-4">
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {shownNetworks.length > 0 && (
+            <Text aria-hidden variant="secondary">
+              {t('social.crossPost.heading')}
+            </Text>
+          )}
           {shownNetworks.map(network => (
             <Chip
               key={network}
-              icon={NETWORK_ICONS[network]}
-              label={t('social.crossPost.toggle', {
+              label={getNetworkName(network)}
+              aria-label={t('social.crossPost.toggle', {
                 network: getNetworkName(network),
               })}
               isChosen={Boolean(crossPost[network])}

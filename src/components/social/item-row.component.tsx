@@ -84,7 +84,7 @@ export function ItemRow({
           card={item}
           isSensitive={item.holdReason === 'sensitive'}
         />
-        {/* The badge shares the buttons' line, so that a change of state never changes the row's height. */}
+        {/* The badge shares the buttons' line, so that a change of state keeps the row's height. */}
         <View className="-mr-2.5 flex-row items-center">
           <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
             {item.state === 'new' ? (

@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExpiredConnectionBanners } from '@/src/components/connections/expired-connection-banners.component';
 import { Banner } from '@/src/components/ui/banner';
+import { useIsWide } from '@/src/libs/theme';
 import { useConnections } from '@/src/store/useConnections';
 import type { PaneProps } from '@/src/types/console.type';
 import { AddItemSheet } from './add-item-sheet.component';
@@ -14,11 +15,14 @@ import { StreamToolbar } from './stream-toolbar.component';
 import { useSocialStatus } from './useSocialStatus';
 import { useReportPaneVisibility } from './useUnseenItems';
 
+/** On a tablet, the composer beside this pane shows the banners of the other networks. */
+const READ_ONLY_NETWORKS = ['instagram', 'youtube'] as const;
 const POLL_INTERVAL_MS = 10 * SECOND;
 const RULES_POLL_INTERVAL_MS = 2 * SECOND;
 
 export function SocialPane({ isVisible }: PaneProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [filter, setFilter] = useState<SocialItemFilter>({ state: 'new' });
   const [openSheet, setOpenSheet] = useState<'rules' | 'link' | null>(null);
   const {
@@ -59,7 +63,9 @@ export function SocialPane({ isVisible }: PaneProps): ReactNode {
         onOpenRules={openRules}
       />
       {/* These come and go by themselves, so they are below the list, where they do not move its rows. */}
-      <ExpiredConnectionBanners />
+      <ExpiredConnectionBanners
+        networks={isWide ? READ_ONLY_NETWORKS : undefined}
+      />
       {failingCount > 0 && (
         <Banner
           tone="muted"

@@ -1,4 +1,5 @@
 import type { SocialItem } from '@pressrow/contract/social.type';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFailure, showToast } from '@/src/libs/toast';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
@@ -14,6 +15,8 @@ export interface ItemActions {
   muteAuthor(name: string): Promise<void>;
 }
 
+const DOUBLE_TAP_MS = 300;
+
 export function useItemActions({
   releaseItems,
   reload,
@@ -21,6 +24,7 @@ export function useItemActions({
   const { t } = useTranslation();
   const { me } = useNewsroom();
   const service = useSocialService();
+  const lastAddAt = useRef(0);
 
   function showUndoToast(
     message: string,
@@ -34,6 +38,9 @@ export function useItemActions({
 
   return {
     async addItem(item) {
+      // The next row moves up after an add, so the second tap of a double tap would publish it.
+      if (Date.now() - lastAddAt.current < DOUBLE_TAP_MS) return;
+      lastAddAt.current = Date.now();
       releaseItems([item.id]);
       const post = await service.addItem(item);
       if (post.authorId !== me.id)

@@ -144,6 +144,21 @@ export async function requestOembed(
   return response.body;
 }
 
+/** A retired endpoint also answers 404, so `gone` counts only while the long-lived post at `controlUrl` can be read. */
+export function requestVerifiedOembed(
+  baseUrl: string,
+  permalink: string,
+  controlUrl: string,
+): Promise<OembedBody> {
+  return requestOembed(baseUrl, permalink).catch(async (error: unknown) => {
+    if (!isNetworkError(error, 'gone')) throw error;
+    const controlBody = await requestOembed(baseUrl, controlUrl).catch(
+      () => null,
+    );
+    throw controlBody ? error : new NetworkError('transient');
+  });
+}
+
 /** Returns those `links` for which `lookUp` rejects with the kind `gone`. */
 export async function filterGone<Link>(
   links: Link[],

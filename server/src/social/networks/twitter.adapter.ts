@@ -2,7 +2,7 @@ import { DAY, MINUTE, SECOND } from '@pressrow/contract/time';
 import type { Clock } from '../../platform/clock';
 import type { NetworkEndpoints } from './network-endpoints';
 import { NetworkError } from './network-error';
-import { filterGone, requestOembed } from './network-request';
+import { filterGone, requestVerifiedOembed } from './network-request';
 import type {
   ClientCredentials,
   FetchedItem,
@@ -26,6 +26,7 @@ import {
 export const TWITTER_MIN_PAGE_SIZE = 10;
 const MAX_PAGE_SIZE = 100;
 const FIRST_PAGE_SIZE = 20;
+const OEMBED_CONTROL_URL = 'https://x.com/jack/status/20';
 const ID_EPOCH_MS = 1288834974657;
 /** Search rejects a `since_id` that is over 7 days old. */
 const MAX_SINCE_ID_AGE_MS = 6 * DAY;
@@ -137,7 +138,11 @@ export function createTwitterAdapter(
       author_name,
       author_url,
       html = '',
-    } = await requestOembed(endpoints.twitterOembed, link.permalink);
+    } = await requestVerifiedOembed(
+      endpoints.twitterOembed,
+      link.permalink,
+      OEMBED_CONTROL_URL,
+    );
     return {
       ...link,
       author: author_name,

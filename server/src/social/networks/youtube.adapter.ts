@@ -2,7 +2,7 @@ import { MINUTE } from '@pressrow/contract/time';
 import type { Clock } from '../../platform/clock';
 import type { NetworkEndpoints } from './network-endpoints';
 import { isNetworkError, NetworkError } from './network-error';
-import { filterGone, requestOembed } from './network-request';
+import { filterGone, requestVerifiedOembed } from './network-request';
 import type {
   ClientCredentials,
   FetchedItem,
@@ -29,6 +29,8 @@ interface Video {
 interface PlaylistItem extends Omit<Video, 'id'> {
   contentDetails: { videoId: string; videoPublishedAt?: string };
 }
+
+const OEMBED_CONTROL_URL = 'https://www.youtube.com/watch?v=jNQXAC9IVRw';
 
 function toItem(videoId: string, snippet: Snippet): FetchedItem {
   return {
@@ -110,9 +112,10 @@ export function createYouTubeAdapter(
   }
 
   async function lookUpWithoutToken(link: ItemLink): Promise<FetchedItem> {
-    const { title, author_name, thumbnail_url } = await requestOembed(
+    const { title, author_name, thumbnail_url } = await requestVerifiedOembed(
       endpoints.youtubeWeb,
       link.permalink,
+      OEMBED_CONTROL_URL,
     );
     return {
       ...link,

@@ -22,11 +22,10 @@ export const NEXT_QUEUED_ITEM_SQL = buildItemQuery(
 );
 
 /** Lists the eligible items that match a rule whose auto-post was on when they were posted. */
-async function listMatchingItems({
-  db,
-  event,
-  now,
-}: EventTransaction): Promise<ItemRow[]> {
+async function listMatchingItems(
+  { db, event, now }: EventTransaction,
+  itemIds?: string[],
+): Promise<ItemRow[]> {
   const matchers = (await listRules(db, event.id)).flatMap(
     ({ autoPostSince, ...rule }) => {
       if (!autoPostSince) return [];
@@ -40,20 +39,23 @@ async function listMatchingItems({
   if (event.status !== 'live' || matchers.length === 0) return [];
   const isMuted = createMuteMatcher(await getSocialSettings(db, event.id));
   const items = await db.queryRows<ItemRow>(
-    buildItemQuery('event_id = $1 AND is_auto_eligible AND first_seen_at > $2'),
-    [event.id, addMilliseconds(now, -MAX_QUEUE_AGE_MS)],
+    buildItemQuery(
+      'event_id = $1 AND is_auto_eligible AND first_seen_at > $2 AND ($3::uuid[] IS NULL OR id = ANY($3))',
+    ),
+    [event.id, addMilliseconds(now, -MAX_QUEUE_AGE_MS), itemIds],
   );
   return items.filter(
     item => matchers.some(matches => matches(item)) && !isMuted(item),
   );
 }
 
-/** Recomputes which items are queued, from the event's current status, rules, mutes and blocked words. */
+/** Recomputes which of `itemIds` (all by default) are queued, from the current status, rules, mutes and blocked words. */
 export async function refreshAutoPostQueue(
   transaction: EventTransaction,
-): Promise<void> {
+  itemIds?: string[],
+): Promise<{ queuedCount: number }> {
   const { db, event } = transaction;
-  const matchingItems = await listMatchingItems(transaction);
+  const matchingItems = await listMatchingItems(transaction, itemIds);
   const abusiveItems =
     matchingItems.length > 0
       ? matchingItems.filter(await loadAbuseMatcher(db, event))
@@ -64,10 +66,10 @@ export async function refreshAutoPostQueue(
     .filter(id => !abusiveIds.includes(id));
   const changedRows = await db.queryRows<{ id: string }>(
     `UPDATE social_items SET is_queued = NOT is_queued
-     WHERE id = ANY($2::uuid[] || ARRAY(SELECT id FROM social_items WHERE event_id = $1 AND is_queued))
+     WHERE id = ANY(coalesce($3, $2::uuid[] || ARRAY(SELECT id FROM social_items WHERE event_id = $1 AND is_queued)))
        AND is_queued <> (id = ANY($2))
      RETURNING id`,
-    [event.id, queuedIds],
+    [event.id, queuedIds, itemIds],
   );
   if (abusiveIds.length > 0)
     await db.execute(
@@ -77,28 +79,50 @@ export async function refreshAutoPostQueue(
   await transaction.restampRows('social_items', [
     ...new Set([...changedRows.map(({ id }) => id), ...abusiveIds]),
   ]);
+  return { queuedCount: queuedIds.length };
 }
 
-/** Refreshes the queue, and publishes its oldest item if the event's slot is free. The event's lock guards the slot. */
+/** Returns the oldest queued item that still passes every check, and dequeues those that no longer do. */
+async function findNextItem(
+  transaction: EventTransaction,
+): Promise<ItemRow | undefined> {
+  const { db, event, now } = transaction;
+  const expiredRows = await db.queryRows<{ id: string }>(
+    'UPDATE social_items SET is_queued = false WHERE event_id = $1 AND is_queued AND first_seen_at <= $2 RETURNING id',
+    [event.id, addMilliseconds(now, -MAX_QUEUE_AGE_MS)],
+  );
+  await transaction.restampRows(
+    'social_items',
+    expiredRows.map(({ id }) => id),
+  );
+  const item = await db.queryOptional<ItemRow>(NEXT_QUEUED_ITEM_SQL, [
+    event.id,
+  ]);
+  if (!item) return undefined;
+  const { queuedCount } = await refreshAutoPostQueue(transaction, [item.id]);
+  if (queuedCount > 0) return item;
+  // The event's status or the blocked words have changed since the queue was computed.
+  await refreshAutoPostQueue(transaction);
+  return db.queryOptional(NEXT_QUEUED_ITEM_SQL, [event.id]);
+}
+
+/** Publishes the next queued item if the event's slot is free. The event's lock guards the slot. */
 export async function runAutoPost(
   context: AppContext,
   transaction: EventTransaction,
 ): Promise<void> {
   const { db, event, now } = transaction;
-  await refreshAutoPostQueue(transaction);
-  const item = await db.queryOptional<ItemRow>(NEXT_QUEUED_ITEM_SQL, [
-    event.id,
-  ]);
+  const { nextAutoPostAt } = await getSocialSettings(db, event.id);
+  const item = nextAutoPostAt <= now && (await findNextItem(transaction));
   if (!item) return;
-  const claimedCount = await db.execute(
-    'UPDATE social_settings SET next_auto_post_at = $3 WHERE event_id = $1 AND next_auto_post_at <= $2',
-    [event.id, now, addMilliseconds(now, AUTO_POST_INTERVAL_MS)],
+  await db.execute(
+    'UPDATE social_settings SET next_auto_post_at = $2 WHERE event_id = $1',
+    [event.id, addMilliseconds(now, AUTO_POST_INTERVAL_MS)],
   );
-  if (claimedCount > 0)
-    await publishItem(context, transaction, item, {
-      authorId: null,
-      origin: 'auto-post',
-    });
+  await publishItem(context, transaction, item, {
+    authorId: null,
+    origin: 'auto-post',
+  });
 }
 
 export function stopAutoPost(

@@ -16,7 +16,7 @@ import {
   sanitizeItems,
   type SanitizedItem,
 } from '../stream/item-storage';
-import { runAutoPost } from './auto-post.service';
+import { refreshAutoPostQueue, runAutoPost } from './auto-post.service';
 import { createMuteMatcher } from './item-matchers';
 import { getSocialSettings } from './rule.queries';
 
@@ -77,24 +77,27 @@ async function readSource(
   );
 }
 
-/** Inserts the items that the event does not have yet, and records `source` on the others. */
+/** Inserts the items that the event does not have yet, records `source` on the others, and returns the ids of the changed rows. */
 async function storeSourceItems(
   transaction: EventTransaction,
   source: ClaimedSource,
   items: SanitizedItem[],
-): Promise<void> {
+): Promise<string[]> {
   const { db, event } = transaction;
-  const knownRows = await db.queryRows<{ externalId: string }>(
+  const knownRows = await db.queryRows<{
+    externalId: string;
+    updatedId: string | null;
+  }>(
     `WITH known AS (SELECT id, external_id FROM social_items WHERE event_id = $1 AND network = $2 AND external_id = ANY($3)),
        updated AS (UPDATE social_items SET source_keys = source_keys || $4::text
-         WHERE id = ANY(ARRAY(SELECT id FROM known)) AND NOT $4 = ANY(source_keys))
-     SELECT external_id AS "externalId" FROM known`,
+         WHERE id = ANY(ARRAY(SELECT id FROM known)) AND NOT $4 = ANY(source_keys) RETURNING id)
+     SELECT external_id AS "externalId", updated.id AS "updatedId" FROM known LEFT JOIN updated ON updated.id = known.id`,
     [event.id, source.network, items.map(item => item.externalId), source.key],
   );
   const knownIds = new Set(knownRows.map(row => row.externalId));
   const matchesMute = createMuteMatcher(await getSocialSettings(db, event.id));
   const acceptsAutoPost = source.cursor !== null && event.status === 'live';
-  await insertItems(
+  const insertedIds = await insertItems(
     transaction,
     items
       .filter(item => !knownIds.has(item.externalId))
@@ -108,6 +111,7 @@ async function storeSourceItems(
         };
       }),
   );
+  return [...insertedIds, ...knownRows.flatMap(row => row.updatedId ?? [])];
 }
 
 function getPollIntervalMs(
@@ -158,7 +162,9 @@ function recordSuccess(
       ],
     );
     if (updatedCount === 0 || items.length === 0) return;
-    await storeSourceItems(transaction, source, items);
+    const changedIds = await storeSourceItems(transaction, source, items);
+    if (changedIds.length === 0) return;
+    await refreshAutoPostQueue(transaction, changedIds);
     await runAutoPost(context, transaction);
   });
 }

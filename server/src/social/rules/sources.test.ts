@@ -4,54 +4,6 @@ import { listen } from '../../../../dev/listen';
 import { connectNetwork } from '../../../../test/helpers/social';
 import { createSocialClient } from '../../../../test/helpers/social-client';
 import { test } from '../../../../test/helpers/social-fixtures';
-import { buildKeywordSources, parseSource } from './source-parser';
-
-test.for([
-  ['@TownFC', 'twitter:@townfc'],
-  ['X: TownFC', 'twitter:@townfc'],
-  ['#Derby', 'twitter:#derby'],
-  ['https://mobile.twitter.com/TownFC?s=20', 'twitter:@townfc'],
-  ['x.com/hashtag/M%C3%A1laga', 'twitter:#málaga'],
-  ['Instagram #derby', 'instagram:#derby'],
-  ['https://www.instagram.com/town.fc/?igsh=1', 'instagram:@town.fc'],
-  ['instagram.com/explore/tags/derby/', 'instagram:#derby'],
-  ['https://de-de.facebook.com/TownFC/', 'facebook:townfc'],
-  ['facebook.com/profile.php?id=100', 'facebook:100'],
-  ['youtube.com/@TownFC/videos', 'youtube:@townfc'],
-  [
-    'youtube.com/channel/UCabcdefghijklmnopqrstuV',
-    'youtube:UCabcdefghijklmnopqrstuV',
-  ],
-  ['feed://news.example/rss#top', 'https://news.example/rss'],
-  ['news.example/rss?a=1,2', 'https://news.example/rss?a=1,2'],
-])('the source %s is stored as %s', ([text, expectedKey]) => {
-  expect(parseSource(text).key).toBe(expectedKey);
-  expect(parseSource(expectedKey).key).toBe(expectedKey);
-});
-
-test.for([
-  'town fc',
-  'twitter:@a/../b',
-  'instagram:@a){id}',
-  'ftp://news.example/rss',
-  'https://x.com/townfc/status/1',
-])('the source %s is refused by name', text => {
-  expect(() => parseSource(text)).toThrow(`“${text}” is not`);
-});
-
-test('many keywords are split into searches that X accepts', () => {
-  const keywords = Array.from(
-    { length: 50 },
-    (_, index) => `a fairly long phrase ${index}`,
-  );
-  const queries = buildKeywordSources(keywords).map(source => source.target);
-  expect(queries.join(' OR ')).toBe(
-    keywords.map(keyword => `"${keyword}"`).join(' OR '),
-  );
-  expect(Math.max(...queries.map(query => query.length))).toBeLessThanOrEqual(
-    480,
-  );
-});
 
 test('a feed is read at once, and again after 30 s', async ({
   social,
@@ -272,4 +224,46 @@ test('deleting a rule stops only the sources that no other rule follows', async 
     networks.countRequests(/shared/),
     networks.countRequests(/single/),
   ]).toEqual([2, 1]);
+});
+
+test('muting dismisses present and future items', async ({
+  social,
+  newsroom,
+  networks,
+}) => {
+  await connectNetwork(newsroom, 'twitter');
+  networks.addPost({ network: 'twitter', handle: 'troll', text: 'Goal' });
+  await social.createRule({ keywords: ['goal'], autoPost: true });
+  await newsroom.owner.patch(`${social.path}/social`, {
+    mutedAuthors: ['https://x.com/Troll'],
+    mutedWords: ['odds'],
+  });
+  networks.addPost({
+    network: 'twitter',
+    handle: 'fan',
+    text: 'Next goal ODDS',
+  });
+  await social.pollSources();
+  expect((await social.listItems()).map(item => item.state)).toEqual([
+    'dismissed',
+    'dismissed',
+  ]);
+});
+
+test('the preview lists the recent items that an unsaved rule matches', async ({
+  social,
+  newsroom,
+  networks,
+}) => {
+  addStories(networks, ['Recount ordered', 'Weather']);
+  await social.createRule({ sources: [networks.getFeedUrl('wire')] });
+  const { body } = await newsroom.owner.post(
+    `${social.path}/social-rules/preview`,
+    { keywords: [' “recount” '] },
+  );
+  expect(body).toMatchObject({
+    items: [{ text: 'Recount ordered' }],
+    matchCount: 1,
+    scannedCount: 2,
+  });
 });

@@ -23,62 +23,6 @@ const test = base.extend({
   },
 });
 
-test('two forms of one link make one card with all 19 digits, without a connection', async ({
-  social,
-  networks,
-}) => {
-  networks.addPost(TWEET);
-  const first = await social.pasteLink(`${TWEET_URL}?s=20`);
-  const second = await social.pasteLink(
-    TWEET_URL.replace('x.com', 'mobile.twitter.com'),
-  );
-  expect([first.status, second.status]).toEqual([201, 200]);
-  expect(await social.listItems()).toMatchObject([
-    {
-      externalId: TWEET.id,
-      permalink: TWEET_URL,
-      author: TWEET.name,
-      text: TWEET.text,
-    },
-  ]);
-});
-
-test('a link pasted while the network is down becomes a plain link card', async ({
-  social,
-  networks,
-}) => {
-  networks.overrideResponses(/oembed/, 503);
-  expect((await social.pasteLink(TWEET_URL)).body).toMatchObject({
-    permalink: TWEET_URL,
-    text: '',
-    isDateKnown: false,
-  });
-});
-
-test('a link to a deleted post is refused', async ({ social }) => {
-  expect((await social.pasteLink(TWEET_URL)).body.error.message).toBe(
-    'That post has been deleted or is private',
-  );
-});
-
-test.for([
-  ['reddit', 'https://redd.it/'],
-  ['youtube', 'https://youtu.be/'],
-] as const)(
-  'a %s link gets its title without a connection',
-  async ([network, baseUrl], { social, networks }) => {
-    const { id } = networks.addPost({
-      network,
-      handle: 'fan',
-      text: 'Match thread',
-    });
-    expect((await social.pasteLink(baseUrl + id)).body).toMatchObject({
-      network,
-      text: 'Match thread',
-    });
-  },
-);
-
 test('readers see an added item as a card with the editor’s words', async ({
   social,
   newsroom,

@@ -86,20 +86,25 @@ export function sanitizeItems(items: FetchedItem[]): SanitizedItem[] {
     .sort((a, b) => getSortTime(a) - getSortTime(b));
 }
 
-/** Inserts `items`, oldest first. An item that the event already has is left unchanged. */
+/** Inserts `items`, oldest first, and returns their ids. An existing item changes only if it is an unpublished plain link. */
 export async function insertItems(
   { db, event, now, reserveStamps }: EventTransaction,
   items: NewItem[],
-): Promise<void> {
-  if (items.length === 0) return;
+): Promise<string[]> {
+  if (items.length === 0) return [];
   const firstStamp = reserveStamps(items.length);
-  await db.execute(
+  const rows = await db.queryRows<{ id: string }>(
     `INSERT INTO social_items (event_id, first_seen_at, position, stamp, network, external_id, lookup_id, permalink, author,
        author_handle, avatar_url, text, media_url, media_alt, posted_at, hold_reason, state, source_keys, is_auto_eligible)
      SELECT $1, $2, stamp, * FROM json_to_recordset($3) AS item (stamp bigint, network text, "externalId" text,
        "lookupId" text, permalink text, author text, "authorHandle" text, "avatarUrl" text, text text, "mediaUrl" text,
        "mediaAlt" text, "postedAt" timestamptz, "holdReason" text, state text, "sourceKeys" text[], "isAutoEligible" boolean)
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT (event_id, network, external_id) DO UPDATE
+       SET (stamp, lookup_id, author, author_handle, avatar_url, text, media_url, media_alt, posted_at) =
+         (excluded.stamp, excluded.lookup_id, excluded.author, excluded.author_handle, excluded.avatar_url, excluded.text,
+          excluded.media_url, excluded.media_alt, excluded.posted_at)
+       WHERE social_items.text = '' AND social_items.posted_at IS NULL AND social_items.post_id IS NULL AND NOT social_items.is_removed
+     RETURNING id`,
     [
       event.id,
       now,
@@ -108,4 +113,5 @@ export async function insertItems(
       ),
     ],
   );
+  return rows.map(({ id }) => id);
 }

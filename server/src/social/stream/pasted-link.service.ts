@@ -72,8 +72,9 @@ export async function importPastedLink(
   pastedText: string,
 ): Promise<{ item: SocialItem; isRepeat: boolean }> {
   const link = await expandShortLink(context, parsePastedLink(pastedText));
-  const isRepeat = Boolean(await findItemByLink(context.db, eventId, link));
-  const fetchedItem = isRepeat
+  const existingItem = await findItemByLink(context.db, eventId, link);
+  const isRepeat = existingItem !== undefined;
+  const fetchedItem = existingItem?.text
     ? link
     : await lookUpLink(context, orgId, link).catch((error: unknown) => {
         if (isNetworkError(error, 'gone')) throw new ItemGoneError();
