@@ -65,3 +65,12 @@ test('a summary becomes plain text, and relative URLs become absolute', () => {
     },
   ]);
 });
+
+test('deeply nested markup in one summary does not fail the feed', () => {
+  const xml = buildRss(
+    `<title>A</title><description><![CDATA[${'<b>'.repeat(5000)}]]></description>`,
+  );
+  expect(parseFeedDocument(Buffer.from(xml), FEED_URL).entries).toMatchObject([
+    { title: 'A' },
+  ]);
+});

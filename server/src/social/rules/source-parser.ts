@@ -150,7 +150,7 @@ export function buildKeywordSources(keywords: string[]): Source[] {
     else queries.push(term);
   }
   return queries.map(target => ({
-    key: `twitter:${target}`,
+    key: `twitter:${target.toLowerCase()}`,
     network: 'twitter',
     target,
   }));

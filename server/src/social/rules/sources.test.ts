@@ -255,7 +255,8 @@ test('the preview lists the recent items that an unsaved rule matches', async ({
   newsroom,
   networks,
 }) => {
-  addStories(networks, ['Recount ordered', 'Weather']);
+  for (const text of ['Recount ordered', 'Weather'])
+    networks.addPost({ network: 'news', handle: 'wire', text });
   await social.createRule({ sources: [networks.getFeedUrl('wire')] });
   const { body } = await newsroom.owner.post(
     `${social.path}/social-rules/preview`,
