@@ -36,7 +36,7 @@ type SubmitMessage = (
 type Outcome = MessageReceipt | HttpError;
 
 /** Bounds how long a post can wait for the event's lock. */
-const MAX_BATCH_SIZE = 100;
+const MAX_BATCH_SIZE = 200;
 const MAX_QUEUE_LENGTH = 5000;
 
 /** Checks, flags and stores `batch`. A refused message does not affect the others. */
