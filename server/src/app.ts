@@ -6,13 +6,9 @@ import { Router } from 'express';
 import { createUserRateLimiter } from './accounts/access';
 import { registerAccounts } from './accounts/account.routes';
 import { registerAnalytics } from './analytics/analytics.routes';
-import {
-  createRequestListener,
-  registerAudience,
-} from './audience/audience.routes';
+import { registerAudience } from './audience/audience.routes';
 import { createChatPostExtension } from './chat/chat-post-extension';
 import { registerChat } from './chat/chat.routes';
-import { createIntakeListener } from './chat/intake.routes';
 import type { AppContext } from './context.type';
 import { registerEarnings } from './earnings/earnings.routes';
 import { registerEvents } from './events/event.routes';
@@ -26,6 +22,7 @@ import type { StopTask } from './platform/interval';
 import { migrateDatabase } from './platform/migrations';
 import { createPlatform } from './platform/platform';
 import type { PlatformOptions } from './platform/platform.type';
+import { createRequestListener } from './platform/reader-router';
 import { registerPosts } from './posts/post.routes';
 import { listEmbedOrigins } from './social/networks/embed-url';
 import type { NetworkEndpoints } from './social/networks/network-endpoints';
@@ -66,6 +63,7 @@ function createContext({
     ...platform,
     api: Router(),
     rawApi: Router(),
+    readerApi: Router(),
     live: createLiveService(platform),
     social: createSocialClients(platform, networkEndpoints),
     postExtensions: [],
@@ -123,7 +121,7 @@ export async function startServer(
   );
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createRequestListener(context, createIntakeListener(context, expressApp)),
+    createRequestListener(context.readerApi, expressApp, logger),
   );
   const stopTasks: StopTask[] = [startSocketServer(context, httpServer)];
   for (const startTask of context.backgroundTasks)

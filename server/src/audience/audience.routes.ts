@@ -1,13 +1,9 @@
-import type {
-  IncomingMessage,
-  RequestListener,
-  ServerResponse,
-} from 'node:http';
+import type { ServerResponse } from 'node:http';
 import { pagingSchema, sinceSchema } from '@pressrow/contract/field.schema';
 import type { AppContext } from '../context.type';
 import { openReaderStream } from '../live/reader-stream';
-import { sendError } from '../platform/error-response';
 import { NotFoundError } from '../platform/http-error';
+import type { ReaderRequest } from '../platform/reader-router';
 import { parseInput } from '../platform/validation';
 import {
   encodeResponse,
@@ -22,66 +18,35 @@ import {
   listPublicPosts,
 } from './liveblog.queries';
 
-const FAST_ROUTE_PATTERN = /^\/public\/([\w-]+)(\/stream)?(?:\?|$)/;
-
-async function sendFirstPage(
-  context: AppContext,
-  embedKey: string,
-  _request: IncomingMessage,
-  response: ServerResponse,
-): Promise<void> {
-  const channel = await context.live.channels.openByEmbedKey(embedKey);
-  await sendCachedJson(response, channel, 'first page', () =>
-    getLiveblog(context, channel.eventId),
-  );
-}
-
-async function sendStream(
-  context: AppContext,
-  embedKey: string,
-  request: IncomingMessage,
-  response: ServerResponse,
-): Promise<void> {
-  const channel = await context.live.channels.openByEmbedKey(embedKey);
-  await openReaderStream(context, channel, request, response);
-}
-
-/** Handles the two routes that every reader calls before `expressApp`, whose middleware costs more than they do. */
-export function createRequestListener(
-  context: AppContext,
-  expressApp: RequestListener,
-): RequestListener {
-  return (request, response) => {
-    const [, embedKey, streamSuffix] =
-      FAST_ROUTE_PATTERN.exec(request.url ?? '') ?? [];
-    if (request.method !== 'GET' || !embedKey)
-      return expressApp(request, response);
-    const sendResponse = streamSuffix ? sendStream : sendFirstPage;
-    sendResponse(context, embedKey, request, response).catch(error =>
-      sendError(response, error, context.logger),
-    );
-  };
-}
-
 export function registerAudience(
   context: AppContext,
   embedScript: string,
 ): void {
-  const { api } = context;
+  const { api, readerApi } = context;
   const { openByEmbedKey } = context.live.channels;
   const encodedScript = encodeResponse('text/javascript', embedScript);
   registerHostedPages(context);
 
-  api.get('/embed.js', async (request, response) =>
-    sendEncodedResponse(request, response, await encodedScript),
+  readerApi.get(
+    '/public/:embedKey',
+    async (request: ReaderRequest, response: ServerResponse) => {
+      const channel = await openByEmbedKey(request.params.embedKey);
+      await sendCachedJson(response, channel, 'first page', () =>
+        getLiveblog(context, channel.eventId),
+      );
+    },
   );
 
-  // Express receives these two only for HEAD and for non-canonical paths.
-  api.get('/public/:embedKey', (request, response) =>
-    sendFirstPage(context, request.params.embedKey, request, response),
+  readerApi.get(
+    '/public/:embedKey/stream',
+    async (request: ReaderRequest, response: ServerResponse) => {
+      const channel = await openByEmbedKey(request.params.embedKey);
+      await openReaderStream(context, channel, request, response);
+    },
   );
-  api.get('/public/:embedKey/stream', (request, response) =>
-    sendStream(context, request.params.embedKey, request, response),
+
+  readerApi.get('/embed.js', async (request, response) =>
+    sendEncodedResponse(request, response, await encodedScript),
   );
 
   api.get('/public/:embedKey/posts', async (request, response) => {

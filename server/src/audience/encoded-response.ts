@@ -7,6 +7,7 @@ import type {
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Channel } from '../live/channel';
+import { CROSS_ORIGIN_HEADERS } from '../platform/reader-router';
 
 /** A public response that is encoded and compressed once, then sent to many readers. */
 export interface EncodedResponse {
@@ -26,12 +27,11 @@ export async function encodeResponse(
   const body = Buffer.from(text);
   const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
   const headers = {
-    'Access-Control-Allow-Origin': '*',
+    ...CROSS_ORIGIN_HEADERS,
     'Cache-Control': 'no-cache',
     'Content-Type': `${contentType}; charset=utf-8`,
     ETag: etag,
     Vary: 'Accept-Encoding',
-    'X-Content-Type-Options': 'nosniff',
   };
   return { body, gzippedBody: await compressWithGzip(body), etag, headers };
 }

@@ -49,6 +49,7 @@ export function sendError(
   const body = JSON.stringify({ error: detail, ...options.extraBody });
   response.writeHead(status, {
     'Access-Control-Allow-Origin': '*',
+    'Access-Control-Expose-Headers': 'Retry-After',
     'Cache-Control': 'no-store',
     'Content-Length': Buffer.byteLength(body),
     'Content-Type': 'application/json; charset=utf-8',

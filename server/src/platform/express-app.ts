@@ -16,6 +16,8 @@ export interface Routers {
   api: Router;
   /** Routes that read their own body, such as an upload or a form. */
   rawApi: Router;
+  /** The routes that every reader calls. They run before Express: see `createRequestListener`. */
+  readerApi: Router;
 }
 
 const READER_PATH = /^\/(public|live|files|embed\.js)\b/;
@@ -24,6 +26,9 @@ const READER_PATH = /^\/(public|live|files|embed\.js)\b/;
 function createJsonParser(limit: string): RequestHandler {
   return express.json({ limit, type: () => true });
 }
+
+/** For routes that need no member's token. */
+export const parseSmallJsonBody = createJsonParser('64kb');
 
 function createSecurityHeaders(
   publicUrl: string,
@@ -64,9 +69,9 @@ export function createExpressApp(
       else logRequest(request, response, next);
     })
     .use(createSecurityHeaders(settings.PUBLIC_URL, frameOrigins))
-    .use(cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }))
+    .use(cors({ maxAge: 7200 }))
     .use(rawApi)
-    .use(['/public', '/auth'], createJsonParser('64kb'))
+    .use(['/public', '/auth'], parseSmallJsonBody)
     .use(createJsonParser('1mb'), api)
     .use(() => {
       throw new NotFoundError('address');

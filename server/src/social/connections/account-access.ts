@@ -7,6 +7,7 @@ import { decryptText, encryptText } from '../../platform/crypto';
 import { isNetworkError, NetworkError } from '../networks/network-error';
 import type { NetworkAccount } from '../networks/network.type';
 import { CONNECTIONS_CHANGED_TOPIC } from './connection.queries';
+import { enqueueExpiryMails, type ExpiredConnection } from './expiry-mail';
 
 export interface ConnectionKey {
   orgId: string;
@@ -69,24 +70,29 @@ function refreshConnection(
 
 /** Does nothing if the tokens were replaced after `row` was read. */
 async function updateStatus(
-  { db, bus, clock }: AppContext,
+  context: AppContext,
   row: ConnectionRow,
   status: Connection['status'],
   errorMessage?: string,
 ): Promise<void> {
-  const updatedRow = await db.queryOptional<{ orgId: string }>(
-    `UPDATE connections SET status = $3, last_error = coalesce($4, last_error), last_error_at = coalesce($5, last_error_at)
-     WHERE id = $1 AND encrypted_account = $2 AND status <> 'expired' RETURNING org_id AS "orgId"`,
-    [
-      row.id,
-      row.encryptedAccount,
-      status,
-      errorMessage,
-      errorMessage && clock.now(),
-    ],
-  );
-  if (updatedRow && status !== row.status)
-    await bus.publish(CONNECTIONS_CHANGED_TOPIC, updatedRow);
+  const orgId = await context.db.runTransaction(async db => {
+    const connection = await db.queryOptional<ExpiredConnection>(
+      `UPDATE connections SET status = $3, last_error = coalesce($4, last_error), last_error_at = coalesce($5, last_error_at)
+     WHERE id = $1 AND encrypted_account = $2 AND status <> 'expired' RETURNING org_id AS "orgId", network, account_name AS "accountName"`,
+      [
+        row.id,
+        row.encryptedAccount,
+        status,
+        errorMessage,
+        errorMessage && context.clock.now(),
+      ],
+    );
+    if (connection && status === 'expired')
+      await enqueueExpiryMails(context, db, connection);
+    return connection?.orgId;
+  });
+  if (orgId && status !== row.status)
+    await context.bus.publish(CONNECTIONS_CHANGED_TOPIC, { orgId });
 }
 
 /** Runs `task` with the connected account. After an `auth` error it refreshes the tokens and runs `task` once more. */

@@ -8,7 +8,7 @@ import type { AppContext } from '../../context.type';
 import { runEventTransaction } from '../../live/event-transaction';
 import type { EventTransaction } from '../../live/live.type';
 import { addMilliseconds } from '../../platform/clock';
-import { HttpError } from '../../platform/http-error';
+import { HttpError, NotFoundError } from '../../platform/http-error';
 import { getPost } from '../../posts/post.queries';
 import {
   deletePost,
@@ -109,11 +109,13 @@ export function applyBulkAction(
       : (['dismissed', 'new'] as const);
   return runEventTransaction(context, eventId, async transaction => {
     const { db } = transaction;
-    const targets = await db.queryRows<{ id: string }>(
-      'SELECT id FROM social_items WHERE id = ANY($1) AND event_id = $2 AND state = $3 AND NOT is_removed',
+    const items = await db.queryRows<{ id: string; isTarget: boolean }>(
+      'SELECT id, state = $3 AND NOT is_removed AS "isTarget" FROM social_items WHERE id = ANY($1) AND event_id = $2',
       [ids, eventId, fromState],
     );
-    const targetIds = targets.map(({ id }) => id);
+    if (items.length < new Set(ids).size)
+      throw new NotFoundError('social item');
+    const targetIds = items.filter(item => item.isTarget).map(({ id }) => id);
     await updateItemState(transaction, targetIds, toState);
     const rows = await db.queryRows<ItemRow>(buildItemQuery('id = ANY($1)'), [
       targetIds,
