@@ -26,9 +26,10 @@ async function buildPrivateCopy() {
 async function startServerProcess(
   directory: string,
   env: Record<string, string>,
+  nodeArguments = ['bin/main.js'],
 ) {
   const url = `http://127.0.0.1:${env.PORT}`;
-  const child = spawn(process.execPath, ['bin/main.js'], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: directory,
     env,
     stdio: ['ignore', process.env.TEST_LOG ? 'inherit' : 'ignore', 'inherit'],
@@ -104,14 +105,21 @@ export async function startDeployment(
         ).stdout,
       );
     },
-    /** Starts another process on the same database. */
-    async startProcess(overrides: Record<string, string> = {}) {
+    /** Starts another process on the same database. `nodeArguments` replaces the production entry point. */
+    async startProcess(
+      overrides: Record<string, string> = {},
+      nodeArguments?: string[],
+    ) {
       processes.push(
-        await startServerProcess(directory, {
-          ...env,
-          PORT: String(await findFreePort()),
-          ...overrides,
-        }),
+        await startServerProcess(
+          directory,
+          {
+            ...env,
+            PORT: String(await findFreePort()),
+            ...overrides,
+          },
+          nodeArguments,
+        ),
       );
       return processes.at(-1)!;
     },
