@@ -16,3 +16,16 @@ export async function insertPosts(
     [eventId, count, bodySuffix],
   );
 }
+
+/** Inserts `count` copies of the event `eventId`. Every tenth is scheduled, and the others have ended. */
+export async function insertEvents(db: Queryable, eventId: string, count: number) {
+  const copiedColumns = `org_id, topic, language, chat_enabled, moderation_mode, pbp_mode, theme_color, created_by,
+    created_at, stamp, latest_stamp`;
+  await db.execute(
+    `INSERT INTO events (${copiedColumns}, title, embed_key, status, starts_at)
+     SELECT ${copiedColumns}, 'Event ' || index, gen_random_uuid(),
+       CASE WHEN index % 10 = 0 THEN 'scheduled' ELSE 'ended' END, now() + index * interval '1 hour'
+     FROM events, generate_series(1, $2) index WHERE id = $1`,
+    [eventId, count],
+  );
+}
