@@ -18,7 +18,11 @@ export async function insertPosts(
 }
 
 /** Inserts `count` copies of the event `eventId`. Every tenth is scheduled, and the others have ended. */
-export async function insertEvents(db: Queryable, eventId: string, count: number) {
+export async function insertEvents(
+  db: Queryable,
+  eventId: string,
+  count: number,
+) {
   const copiedColumns = `org_id, topic, language, chat_enabled, moderation_mode, pbp_mode, theme_color, created_by,
     created_at, stamp, latest_stamp`;
   await db.execute(

@@ -14,7 +14,7 @@ export interface EncodedResponse {
   body: Buffer;
   gzippedBody: Buffer;
   etag: string;
-  headers: OutgoingHttpHeaders;
+  headers: Record<'notModified' | 'plain' | 'gzipped', OutgoingHttpHeaders>;
 }
 
 const compressWithGzip = promisify(gzip);
@@ -25,15 +25,25 @@ export async function encodeResponse(
   text: string,
 ): Promise<EncodedResponse> {
   const body = Buffer.from(text);
+  const gzippedBody = await compressWithGzip(body);
   const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
-  const headers = {
+  const commonHeaders = {
     ...CROSS_ORIGIN_HEADERS,
     'Cache-Control': 'no-cache',
     'Content-Type': `${contentType}; charset=utf-8`,
     ETag: etag,
     Vary: 'Accept-Encoding',
   };
-  return { body, gzippedBody: await compressWithGzip(body), etag, headers };
+  const headers = {
+    notModified: commonHeaders,
+    plain: { ...commonHeaders, 'Content-Length': String(body.length) },
+    gzipped: {
+      ...commonHeaders,
+      'Content-Encoding': 'gzip',
+      'Content-Length': String(gzippedBody.length),
+    },
+  };
+  return { body, gzippedBody, etag, headers };
 }
 
 export function sendEncodedResponse(
@@ -42,19 +52,11 @@ export function sendEncodedResponse(
   { body, gzippedBody, etag, headers }: EncodedResponse,
 ): void {
   if (request.headers['if-none-match']?.includes(etag)) {
-    response.writeHead(304, headers).end();
+    response.writeHead(304, headers.notModified).end();
   } else if (ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) {
-    response
-      .writeHead(200, {
-        ...headers,
-        'Content-Encoding': 'gzip',
-        'Content-Length': gzippedBody.length,
-      })
-      .end(gzippedBody);
+    response.writeHead(200, headers.gzipped).end(gzippedBody);
   } else {
-    response
-      .writeHead(200, { ...headers, 'Content-Length': body.length })
-      .end(body);
+    response.writeHead(200, headers.plain).end(body);
   }
 }
 

@@ -22,7 +22,7 @@ interface CacheEntry {
 
 type ResponseCache = LRUCache<string, CacheEntry, () => Promise<CacheEntry>>;
 
-const CHAT_TICK_MS = 150;
+const CHAT_TICK_MS = 100;
 const MAX_UNCONFIRMED_MS = 2 * SECOND;
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 /** Added to each entry's size, to bound the number of small entries. */

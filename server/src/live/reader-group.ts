@@ -9,25 +9,17 @@ export interface Replay {
   stamp: number;
 }
 
-interface Frame {
-  changes: PublicChange[];
-  firstStamp: number;
-  body: Buffer;
-}
-
 interface Reader {
   socket: Socket;
-  /** Changes up to this stamp were in the reader's replay. */
-  replayStamp: number;
+  /** Every change up to this stamp has been written to `socket`. */
+  stamp: number;
   maxBufferedBytes: number;
-  /** Frames that wait for the replay to be written. Null afterwards. */
-  heldFrames: Frame[] | null;
 }
 
 /** The open streams of one event in this process. */
 export interface ReaderGroup {
   countReaders(): number;
-  /** Subscribes `socket`. Its frames are held until the returned function is called with its replay. */
+  /** Subscribes `socket`. Changes are kept for it until the returned function is called with its replay. */
   addReader(socket: Socket): (replay: Replay) => void;
   enqueueChanges(changes: PublicChange[]): void;
   sendHeartbeat(): Promise<void>;
@@ -35,7 +27,8 @@ export interface ReaderGroup {
   closeStreams(): Promise<void>;
 }
 
-const SOCKETS_PER_YIELD = 250;
+/** During a broadcast, each database round trip of another request waits for this many socket writes. */
+const SOCKETS_PER_YIELD = 50;
 /** A socket with more unsent data than this has stopped reading, and is destroyed. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const HEARTBEAT = Buffer.from(':\n\n');
@@ -55,71 +48,75 @@ function writeBytes({ socket, maxBufferedBytes }: Reader, bytes: Buffer): void {
   else if (socket.writable && bytes.length > 0) socket.write(bytes);
 }
 
-function writeFrame(reader: Reader, frame: Frame): void {
-  if (reader.heldFrames) reader.heldFrames.push(frame);
-  else if (frame.firstStamp > reader.replayStamp)
-    writeBytes(reader, frame.body);
-  else
-    writeBytes(
-      reader,
-      encodeServerSentEvent(
-        frame.changes.filter(change => change.stamp > reader.replayStamp),
-      ),
-    );
-}
-
 export function createReaderGroup(): ReaderGroup {
-  const readers = new Set<Reader>();
-  let queuedChanges: PublicChange[] = [];
+  const readers = new Map<Socket, Reader>();
+  const socketsAwaitingReplay = new Set<Socket>();
+  /** Changes that some reader has not received yet, in stamp order. */
+  const queuedChanges: PublicChange[] = [];
+  /** The encoded rest of the queue for each reader stamp. Nearly all readers share a few stamps. */
+  const framesByStamp = new Map<number, Buffer>();
+  let isClosed = false;
 
-  async function visitReaders(visit: (reader: Reader) => void): Promise<void> {
+  /** Includes changes that arrived during the current broadcast, so none waits for more than one pass over the readers. */
+  function writeQueuedChanges(reader: Reader): void {
+    const lastStamp = queuedChanges.at(-1)?.stamp ?? 0;
+    if (reader.stamp >= lastStamp) return;
+    const frame =
+      framesByStamp.get(reader.stamp) ??
+      encodeServerSentEvent(
+        queuedChanges.filter(change => change.stamp > reader.stamp),
+      );
+    framesByStamp.set(reader.stamp, frame);
+    writeBytes(reader, frame);
+    reader.stamp = lastStamp;
+  }
+
+  async function visitReaders(
+    visitReader: (reader: Reader) => void,
+  ): Promise<void> {
     let visitedCount = 0;
-    for (const reader of readers) {
-      visit(reader);
+    for (const reader of readers.values()) {
+      visitReader(reader);
       if (++visitedCount % SOCKETS_PER_YIELD === 0) await yieldToEventLoop();
     }
   }
 
-  // Changes that arrive during a broadcast share the next frame, so the write rate adapts to the audience size.
   const flushQueue = coalesceCalls(async () => {
-    const changes = queuedChanges;
-    queuedChanges = [];
-    if (!changes[0]) return;
-    const frame = {
-      changes,
-      firstStamp: changes[0].stamp,
-      body: encodeServerSentEvent(changes),
-    };
-    await visitReaders(reader => writeFrame(reader, frame));
+    const flushedCount = queuedChanges.length;
+    await visitReaders(writeQueuedChanges);
+    if (socketsAwaitingReplay.size === 0) queuedChanges.splice(0, flushedCount);
+    framesByStamp.clear();
   });
 
   return {
-    countReaders: () => readers.size,
+    countReaders: () => readers.size + socketsAwaitingReplay.size,
     addReader(socket) {
-      const reader: Reader = {
-        socket,
-        replayStamp: 0,
-        maxBufferedBytes: MAX_BUFFERED_BYTES,
-        heldFrames: [],
-      };
-      if (!socket.destroyed) readers.add(reader);
-      socket.on('close', () => readers.delete(reader));
-      return replay => {
-        const heldFrames = reader.heldFrames ?? [];
-        reader.heldFrames = null;
-        reader.replayStamp = replay.stamp;
-        reader.maxBufferedBytes += replay.body.length;
-        writeBytes(reader, replay.body);
-        for (const frame of heldFrames) writeFrame(reader, frame);
+      if (!socket.destroyed) socketsAwaitingReplay.add(socket);
+      socket.on('close', () => {
+        socketsAwaitingReplay.delete(socket);
+        readers.delete(socket);
+      });
+      return ({ body, stamp }) => {
+        if (!socketsAwaitingReplay.delete(socket)) return;
+        const reader = {
+          socket,
+          stamp,
+          maxBufferedBytes: MAX_BUFFERED_BYTES + body.length,
+        };
+        readers.set(socket, reader);
+        writeBytes(reader, body);
+        writeQueuedChanges(reader);
+        if (isClosed) socket.destroySoon();
       };
     },
     enqueueChanges(changes) {
-      if (readers.size === 0) return;
       queuedChanges.push(...changes);
+      framesByStamp.clear();
       void flushQueue();
     },
     sendHeartbeat: () => visitReaders(reader => writeBytes(reader, HEARTBEAT)),
     async closeStreams() {
+      isClosed = true;
       await flushQueue();
       await visitReaders(({ socket }) => socket.destroySoon());
     },

@@ -60,6 +60,9 @@ export async function openReaderStream(
     response.end();
     return;
   }
+  // A cached replay is ready within this turn of the event loop, and then shares the headers' system call.
+  request.socket.cork();
+  setImmediate(() => request.socket.uncork());
   response.flushHeaders();
   const writeReplay = channel.readers.addReader(request.socket);
   writeReplay(
