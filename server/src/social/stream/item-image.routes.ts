@@ -2,9 +2,11 @@ import { MINUTE } from '@pressrow/contract/time';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import type { AppContext } from '../../context.type';
+import { isSameSecret } from '../../platform/crypto';
 import type { GuardedFetch } from '../../platform/guarded-fetch';
 import { NotFoundError } from '../../platform/http-error';
 import { parseUuid } from '../../platform/validation';
+import { signItemImages } from './item.projection';
 
 const MAX_EDGE_PIXELS = { avatar: 96, media: 960 };
 const MAX_INPUT_PIXELS = 40_000_000;
@@ -34,8 +36,13 @@ async function downloadAsJpeg(
     .toBuffer();
 }
 
-/** Serves the images of cards, so that a reader's browser contacts no third party. */
-export function registerItemImages({ api, db, social }: AppContext): void {
+/** Serves the images of cards, so that a reader's browser contacts no third party. Only an added item's are public. */
+export function registerItemImages({
+  api,
+  db,
+  settings,
+  social,
+}: AppContext): void {
   for (const [kind, maxEdge] of Object.entries(MAX_EDGE_PIXELS)) {
     // Concurrent requests share one download. A failure is cached as an empty buffer.
     const downloads = new LRUCache<string, Buffer>({
@@ -51,13 +58,18 @@ export function registerItemImages({ api, db, social }: AppContext): void {
 
     api.get(`/files/social/:itemId/${kind}.jpg`, async (request, response) => {
       const itemId = parseUuid(request.params.itemId);
+      const hasSignature = isSameSecret(
+        String(request.query.signature),
+        signItemImages(settings.SECRET, String(itemId)),
+      );
       const item = await db.queryOptional<{
         sourceUrl: string | null;
         storedJpeg: Buffer | null;
       }>(
         `SELECT ${kind}_url AS "sourceUrl", (SELECT jpeg FROM social_images WHERE item_id = $1 AND kind = $2) AS "storedJpeg"
-         FROM social_items JOIN events ON events.id = event_id WHERE social_items.id = $1 AND events.deleted_at IS NULL`,
-        [itemId, kind],
+         FROM social_items JOIN events ON events.id = event_id
+         WHERE social_items.id = $1 AND events.deleted_at IS NULL AND (state = 'added' OR $3)`,
+        [itemId, kind, hasSignature],
       );
       if (!item?.sourceUrl) throw new NotFoundError('image');
       const jpeg =

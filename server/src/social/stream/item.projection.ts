@@ -1,6 +1,7 @@
 import { findLinks } from '@pressrow/contract/find-links';
 import type { SocialCard, SocialItem } from '@pressrow/contract/social.type';
 import type { AppContext } from '../../context.type';
+import { signText } from '../../platform/crypto';
 import { buildEmbedUrl } from '../networks/embed-url';
 
 /** `avatarUrl` and `mediaUrl` are the source's own URLs, which clients never receive. */
@@ -40,13 +41,24 @@ export function toSocialCard(
   };
 }
 
+/** Returns the `?signature=` with which a console loads the images of an item that is not on the blog. */
+export function signItemImages(secret: string, itemId: string): string {
+  return signText(secret, `social-images:${itemId}`);
+}
+
 export function toSocialItem(context: AppContext, row: ItemRow): SocialItem {
   const { id, eventId, state, postId, holdReason, isQueued, stamp, position } =
     row;
+  const card = toSocialCard(context, row);
+  const appendSignature = (imageUrl: string | null): string | null =>
+    imageUrl &&
+    `${imageUrl}?signature=${signItemImages(context.settings.SECRET, id)}`;
   return {
     id,
     eventId,
-    ...toSocialCard(context, row),
+    ...card,
+    avatarUrl: appendSignature(card.avatarUrl),
+    mediaUrl: appendSignature(card.mediaUrl),
     state,
     postId,
     holdReason,
