@@ -4,7 +4,6 @@ import type { EventActor } from '../accounts/access';
 import { incrementCounters } from '../analytics/counters';
 import type { AppContext } from '../context.type';
 import { isSameSecret, signText } from '../platform/crypto';
-import type { Queryable } from '../platform/database';
 import {
   NotFoundError,
   RuleViolationError,
@@ -14,6 +13,7 @@ import type { Platform } from '../platform/platform.type';
 import { getBearerToken } from '../platform/request';
 import { parseUuid } from '../platform/validation';
 import { listReaderBans } from './ban.queries';
+import { isNameReserved } from './reserved-names';
 
 export interface ReaderActor {
   readerId: string;
@@ -23,8 +23,6 @@ export interface ReaderActor {
 
 const VISIBLE_CHARACTER =
   /[^\p{C}\p{Z}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
-/** Words that do not make a newsroom's name a different name, as in "Gazette Official". */
-const STAFF_WORDS = /the|official|staff|team|admin|moderator|editor/g;
 
 export class UnknownReaderError extends UnauthorizedError {
   constructor() {
@@ -56,31 +54,6 @@ export async function authenticateReader(
   )
     throw new UnknownReaderError();
   return { orgId, eventId, readerId };
-}
-
-/** Keeps only the letters and digits of `name`, without case, accents or width. */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu, '');
-}
-
-async function isNameReserved(
-  db: Queryable,
-  orgId: string,
-  name: string,
-): Promise<boolean> {
-  if (!normalizeName(name)) return false;
-  const toKey = (text: string): string =>
-    normalizeName(text).replace(STAFF_WORDS, '');
-  const newsroomNames = await db.queryRows<{ name: string }>(
-    `SELECT name FROM organisations WHERE id = $1
-     UNION SELECT users.name FROM members JOIN users ON users.id = user_id WHERE org_id = $1 AND status = 'active'`,
-    [orgId],
-  );
-  const key = toKey(name);
-  return key === '' || newsroomNames.some(row => toKey(row.name) === key);
 }
 
 export async function createReader(
