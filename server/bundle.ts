@@ -11,7 +11,11 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
     absWorkingDir: import.meta.dirname,
-    entryPoints: { main: 'src/main.ts', admin: 'src/admin/main.ts' },
+    entryPoints: {
+      main: 'src/main.ts',
+      admin: 'src/admin/main.ts',
+      'feed-worker': 'src/social/feeds/feed-worker.ts',
+    },
     outdir: path.join(outputDirectory, 'bin'),
     bundle: true,
     platform: 'node',

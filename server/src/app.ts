@@ -25,6 +25,7 @@ import type { PlatformOptions } from './platform/platform.type';
 import { createRequestListener } from './platform/reader-router';
 import { registerPosts } from './posts/post.routes';
 import { listEmbedOrigins } from './social/networks/embed-url';
+import type { FeedParser } from './social/feeds/feed-parser';
 import type { NetworkEndpoints } from './social/networks/network-endpoints';
 import { createSocialClients } from './social/networks/social-clients';
 import { createSocialPostExtension } from './social/social-post-extension';
@@ -38,6 +39,8 @@ export interface ServerOptions extends PlatformOptions {
   /** The JavaScript served at /embed.js. */
   embedScript: string;
   networkEndpoints: NetworkEndpoints;
+  /** By default, feeds are parsed on the main thread. */
+  parseFeed?: FeedParser;
 }
 
 export interface RunningServer {
@@ -56,6 +59,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND;
 function createContext({
   embedScript,
   networkEndpoints,
+  parseFeed,
   ...platformOptions
 }: ServerOptions): AppContext {
   const platform = createPlatform(platformOptions);
@@ -65,7 +69,7 @@ function createContext({
     rawApi: Router(),
     readerApi: Router(),
     live: createLiveService(platform),
-    social: createSocialClients(platform, networkEndpoints),
+    social: createSocialClients(platform, networkEndpoints, parseFeed),
     postExtensions: [],
     userRateLimiter: createUserRateLimiter(),
   };

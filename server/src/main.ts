@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { startServer } from './app';
-import { EMBED_SCRIPT_PATH } from './paths';
+import { EMBED_SCRIPT_PATH, FEED_WORKER_PATH } from './paths';
 import { createProductionOptions } from './platform/platform';
 import { loadSettings } from './platform/settings';
+import { createWorkerFeedParser } from './social/feeds/worker-feed-parser';
 import { PRODUCTION_NETWORK_ENDPOINTS } from './social/networks/network-endpoints';
 
 function waitForShutdownSignal(): Promise<NodeJS.Signals> {
@@ -17,6 +18,7 @@ try {
     ...options,
     embedScript: await readFile(EMBED_SCRIPT_PATH, 'utf8'),
     networkEndpoints: PRODUCTION_NETWORK_ENDPOINTS,
+    parseFeed: createWorkerFeedParser(FEED_WORKER_PATH),
   });
   options.logger.info({ port: server.port }, 'Listening');
   options.logger.info(

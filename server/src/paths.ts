@@ -7,3 +7,8 @@ export const MIGRATIONS_DIRECTORY = path.join(
 );
 /** Exists only in the build. */
 export const EMBED_SCRIPT_PATH = path.join(import.meta.dirname, '../embed.js');
+/** Exists only in the build. */
+export const FEED_WORKER_PATH = path.join(
+  import.meta.dirname,
+  'feed-worker.js',
+);

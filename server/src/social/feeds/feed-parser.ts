@@ -18,6 +18,11 @@ export interface FeedDocument {
   entries: FeedEntry[];
 }
 
+/** `parseFeedDocument`, or a function that runs it on another thread. */
+export type FeedParser = (
+  ...input: Parameters<typeof parseFeedDocument>
+) => FeedDocument | Promise<FeedDocument>;
+
 interface MediaFile {
   url?: string;
   type?: string;

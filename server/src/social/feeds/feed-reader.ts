@@ -2,21 +2,17 @@ import { createHash } from 'node:crypto';
 import { SECOND } from '@pressrow/contract/time';
 import type {
   FetchFailure,
-  GuardedFetch,
   GuardedFetchError,
 } from '../../platform/guarded-fetch';
 import { NetworkError } from '../networks/network-error';
 import type {
   FetchedItem,
+  SocialClients,
   SourceRequest,
   SourceResult,
 } from '../networks/network.type';
 import { truncateText } from '../text-truncation';
-import {
-  parseFeedDocument,
-  type FeedDocument,
-  type FeedEntry,
-} from './feed-parser';
+import type { FeedDocument, FeedEntry, FeedParser } from './feed-parser';
 
 export const FEED_POLL_INTERVAL_MS = 30 * SECOND;
 const MAX_SUMMARY_LENGTH = 300;
@@ -59,11 +55,12 @@ function classifyStatus(
   return new NetworkError('transient', { retryAfterMs });
 }
 
-function parseOrReject(
-  ...input: Parameters<typeof parseFeedDocument>
-): FeedDocument {
+async function parseOrReject(
+  parseFeed: FeedParser,
+  ...input: Parameters<FeedParser>
+): Promise<FeedDocument> {
   try {
-    return parseFeedDocument(...input);
+    return await parseFeed(...input);
   } catch (cause) {
     throw new NetworkError('rejected', {
       cause,
@@ -97,7 +94,7 @@ function toItem(
 }
 
 export async function readFeed(
-  fetchGuarded: GuardedFetch,
+  { fetchGuarded, parseFeed }: SocialClients,
   { target, cursor }: Omit<SourceRequest, 'maxItems'>,
   now: Date,
 ): Promise<SourceResult> {
@@ -124,7 +121,7 @@ export async function readFeed(
   const charset = /charset="?([\w-]+)/i.exec(
     headers.get('Content-Type') ?? '',
   )?.[1];
-  const document = parseOrReject(body, url, charset);
+  const document = await parseOrReject(parseFeed, body, url, charset);
   return {
     items: document.entries
       .map(entry => toItem(target, document, entry))

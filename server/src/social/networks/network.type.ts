@@ -3,6 +3,7 @@ import type { CrossPostNetwork } from '@pressrow/contract/post.type';
 import type { HoldReason, SocialCard } from '@pressrow/contract/social.type';
 import type { KeyedMutex } from '../../platform/concurrency';
 import type { GuardedFetch } from '../../platform/guarded-fetch';
+import type { FeedParser } from '../feeds/feed-parser';
 import type { NetworkEndpoints } from './network-endpoints';
 
 export type ItemLink = Pick<
@@ -132,5 +133,6 @@ export interface SocialClients {
   adapters: Record<ConnectionNetwork, NetworkAdapter>;
   publishers: Record<CrossPostNetwork, Publisher>;
   fetchGuarded: GuardedFetch;
+  parseFeed: FeedParser;
   refreshMutex: KeyedMutex;
 }

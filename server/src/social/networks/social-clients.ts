@@ -5,6 +5,7 @@ import {
 import { createKeyedMutex } from '../../platform/concurrency';
 import { createGuardedFetch } from '../../platform/guarded-fetch';
 import type { PlatformOptions } from '../../platform/platform.type';
+import { parseFeedDocument, type FeedParser } from '../feeds/feed-parser';
 import {
   createFacebookAdapter,
   createFacebookPublisher,
@@ -21,6 +22,7 @@ import { createYouTubeAdapter } from './youtube.adapter';
 export function createSocialClients(
   { settings, clock }: PlatformOptions,
   endpoints: NetworkEndpoints,
+  parseFeed: FeedParser = parseFeedDocument,
 ): SocialClients {
   function getCredentials(network: ConnectionNetwork): ClientCredentials {
     const prefix = network.toUpperCase() as Uppercase<ConnectionNetwork>;
@@ -64,6 +66,7 @@ export function createSocialClients(
       facebook: createFacebookPublisher(facebookClient),
     },
     fetchGuarded: createGuardedFetch(settings.FEED_ALLOW_HOSTS),
+    parseFeed,
     refreshMutex: createKeyedMutex(),
   };
 }

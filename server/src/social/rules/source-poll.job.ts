@@ -66,7 +66,7 @@ async function readSource(
 ): Promise<SourceResult> {
   const { orgId, network, target, cursor } = source;
   if (network === 'news')
-    return readFeed(context.social.fetchGuarded, source, context.clock.now());
+    return readFeed(context.social, source, context.clock.now());
   const maxItems = await getReadAllowance(context.db, source);
   return runWithAccount(context, { orgId, network }, account =>
     context.social.adapters[network].readSource(account, {
