@@ -19,6 +19,10 @@ import { answerSocketRequest } from './socket-request';
 const MAX_MESSAGE_BYTES = 256 * 1024;
 /** A socket with more unsent data than this has stopped reading, and is terminated. */
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+/** A socket whose unanswered requests exceed this size is closed. */
+const MAX_QUEUED_REQUEST_BYTES = 8 * 1024 * 1024;
+/** Added to each request's size, to bound the number of small requests. */
+const REQUEST_OVERHEAD_BYTES = 1024;
 const PING_INTERVAL_MS = 30 * SECOND;
 
 /** Browsers cannot set headers on a WebSocket, so the token may also be the subprotocol after `bearer`. */
@@ -60,11 +64,20 @@ async function acceptConnection(
   };
   // Requests run in arrival order, so that "hide" followed by "restore" cannot be swapped.
   let lastRequest = Promise.resolve();
-  socket.on('message', message => {
+  let queuedBytes = 0;
+  socket.on('message', (message: Buffer) => {
+    if (socket.readyState !== socket.OPEN) return;
+    const requestBytes = message.length + REQUEST_OVERHEAD_BYTES;
+    queuedBytes += requestBytes;
+    if (queuedBytes > MAX_QUEUED_REQUEST_BYTES) {
+      connection.closeSocket(429);
+      return;
+    }
     lastRequest = lastRequest.then(async () => {
       connection.sendChanges([
         await answerSocketRequest(context, connection, message.toString()),
       ]);
+      queuedBytes -= requestBytes;
     });
   });
   socket.on('close', () => {

@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { test } from '../../../test/helpers/api-fixtures';
 import { createUpload, uploadPhoto } from '../../../test/helpers/media';
 import { createNewsroom } from '../../../test/helpers/newsroom';
+import { createEraseMediaJob } from './media-retention';
 import { getMediaDirectory } from './media-storage';
 
 test('a post with an unfinished upload is rejected', async ({ newsroom }) => {
@@ -95,4 +96,22 @@ test('only unreferenced uploads expire after 7 days', async ({
   await server.runDueJobs();
   expect((await fetch(referenced.url)).status).toBe(200);
   expect((await fetch(unreferenced.url)).status).toBe(404);
+});
+
+test('a failed erasure is not due again immediately', async ({
+  server,
+  newsroom,
+}) => {
+  const { id } = await uploadPhoto(newsroom);
+  const now = new Date(Date.now() + 7 * DAY);
+  // A path with a NUL character makes every file operation fail.
+  const job = createEraseMediaJob({
+    ...server.context,
+    clock: { now: () => now },
+    settings: { ...server.context.settings, MEDIA_DIR: '\0' },
+  });
+  await expect(job.processRow(id)).rejects.toThrow();
+  expect(await server.db.queryRows(job.dueRowsSql, [now])).not.toContainEqual({
+    id,
+  });
 });

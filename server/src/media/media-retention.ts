@@ -1,4 +1,6 @@
 import type { MediaKind } from '@pressrow/contract/media.type';
+import { MINUTE } from '@pressrow/contract/time';
+import { addMilliseconds } from '../platform/clock';
 import type { Queryable } from '../platform/database';
 import { HttpError, RuleViolationError } from '../platform/http-error';
 import { enqueueJob, type Job } from '../platform/jobs';
@@ -7,6 +9,7 @@ import { getMediaDirectory, removeDirectory } from './media-storage';
 import type { MediaRow } from './media.projection';
 
 const ERASE_JOB_NAME = 'erase_media';
+const ERASE_RETRY_DELAY_MS = MINUTE;
 
 interface MediaReference {
   orgId: string;
@@ -68,9 +71,10 @@ export function createEraseMediaJob({ db, clock, settings }: Platform): Job {
     name: ERASE_JOB_NAME,
     dueRowsSql: 'SELECT id FROM media WHERE erase_at <= $1',
     async processRow(mediaId) {
+      const now = clock.now();
       const media = await db.queryOptional<{ objectKey: string }>(
-        'UPDATE media SET is_deleted = true WHERE id = $1 AND erase_at <= $2 RETURNING object_key AS "objectKey"',
-        [mediaId, clock.now()],
+        'UPDATE media SET is_deleted = true, erase_at = $3 WHERE id = $1 AND erase_at <= $2 RETURNING object_key AS "objectKey"',
+        [mediaId, now, addMilliseconds(now, ERASE_RETRY_DELAY_MS)],
       );
       if (!media) return;
       await removeDirectory(getMediaDirectory(settings, media.objectKey));

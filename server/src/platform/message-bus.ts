@@ -39,18 +39,25 @@ export function createMessageBus(
     }
   }
 
+  function handleNotification(notification: pg.Notification): void {
+    // Any client of the database can send a NOTIFY, and an exception here would end the process.
+    try {
+      const { senderId, topic, payload } = JSON.parse(
+        notification.payload ?? '',
+      );
+      if (senderId !== processId) void dispatchMessage(topic, payload);
+    } catch (err) {
+      logger.warn({ err }, 'Notification is not valid JSON');
+    }
+  }
+
   async function connectListener(): Promise<pg.Client> {
     const client = new pg.Client({
       ...buildClientConfig(databaseUrl),
       application_name: 'pressrow listener',
     });
     client.on('error', err => logger.warn({ err }, 'LISTEN connection lost'));
-    client.on('notification', notification => {
-      const { senderId, topic, payload } = JSON.parse(
-        notification.payload ?? '{}',
-      );
-      if (senderId !== processId) void dispatchMessage(topic, payload);
-    });
+    client.on('notification', handleNotification);
     await client.connect();
     return client;
   }
