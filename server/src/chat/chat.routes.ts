@@ -19,6 +19,7 @@ import {
   type EventActor,
 } from '../accounts/access';
 import type { AppContext } from '../context.type';
+import { loadStampedPage } from '../live/change.queries';
 import { getEventForUser } from '../events/event.queries';
 import { updateEventRow } from '../events/event.service';
 import { parseInput } from '../platform/validation';
@@ -115,7 +116,11 @@ function registerBanRoutes(context: AppContext): void {
   api.get('/events/:id/bans', async (request, response) => {
     const actor = await authorizeEvent(context, request, 'chat.moderate');
     const paging = parseInput(pagingSchema, request.query);
-    response.json(await listBans(context, actor, paging));
+    response.json(
+      await loadStampedPage(context.db, actor.eventId, () =>
+        listBans(context, actor, paging),
+      ),
+    );
   });
 
   api.post('/events/:id/bans', async (request, response) => {

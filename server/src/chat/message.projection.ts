@@ -65,8 +65,7 @@ export const MESSAGE_CHANGE_SOURCE: ChangeSource<
   },
   toPublicChange(row) {
     if (!row.wasPublished) return null;
-    if (row.state !== 'live') return toRemoval(row);
-    if (!row.isThreadPublic) return null;
+    if (row.state !== 'live' || !row.isThreadPublic) return toRemoval(row);
     return {
       type: getChangeType(row),
       stamp: row.stamp,

@@ -173,3 +173,14 @@ test('purging an event removes its messages', async ({
     ]),
   ).toEqual([]);
 });
+
+test('a hide while chat is off removes the reply that quotes the message', async ({
+  chat,
+}) => {
+  const { id } = await chat.reader.sendMessage(TEXT);
+  const { body: reply } = await chat.owner.post(`/messages/${id}/reply`, REPLY);
+  await chat.owner.patch(chat.eventPath, { chatEnabled: false });
+  await chat.owner.post(`/messages/${id}/hide`);
+  const { body } = await chat.reader.get(`/changes?since=${reply.stamp}`);
+  expect(body.items.at(-1).data).toEqual({ id: reply.id, removed: true });
+});

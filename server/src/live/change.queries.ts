@@ -1,8 +1,10 @@
+import type { Page, StampedPage } from '@pressrow/contract/api.type';
 import type { StoredChange } from '@pressrow/contract/change.type';
 import { CHANGES_PER_REPLY } from '@pressrow/contract/limits';
 import type { PublicChange } from '@pressrow/contract/public.type';
 import type { Role } from '@pressrow/contract/roles';
 import type { Queryable } from '../platform/database';
+import { NotFoundError } from '../platform/http-error';
 import { aggregateAsJson } from '../platform/pagination';
 import type { ChangeSource } from './live.type';
 
@@ -42,6 +44,20 @@ function buildChangesSql(
   return `SELECT latest_stamp AS "latestStamp", deleted_at IS NOT NULL AS "isDeleted",
       ${aggregateAsJson(`${selects.join(' UNION ALL ')} ORDER BY stamp LIMIT $3`)} AS rows
     FROM events WHERE id = $1`;
+}
+
+/** Adds the event's stamp to a page of unstamped rows. The stamp is read first, so it is never newer than the page. */
+export async function loadStampedPage<Item>(
+  db: Queryable,
+  eventId: string,
+  loadPage: () => Promise<Page<Item>>,
+): Promise<StampedPage<Item>> {
+  const event = await db.queryOptional<{ stamp: number }>(
+    'SELECT latest_stamp AS stamp FROM events WHERE id = $1',
+    [eventId],
+  );
+  if (!event) throw new NotFoundError('event');
+  return { ...(await loadPage()), stamp: event.stamp };
 }
 
 export async function queryChanges(

@@ -13,6 +13,7 @@ import {
   defineEventResource,
 } from '../accounts/access';
 import type { AppContext } from '../context.type';
+import { loadStampedPage } from '../live/change.queries';
 import { parseInput } from '../platform/validation';
 import {
   createPostOnce,
@@ -133,8 +134,11 @@ export function registerPosts(context: AppContext): void {
   api.get('/posts/:id/revisions', async (request, response) => {
     await authorizeRow(context, request, POST_RESOURCE, 'posts.write');
     const post = await getPost(context, db, request.params.id);
+    const paging = parseInput(pagingSchema, request.query);
     response.json(
-      await listRevisions(db, post.id, parseInput(pagingSchema, request.query)),
+      await loadStampedPage(db, post.eventId, () =>
+        listRevisions(db, post.id, paging),
+      ),
     );
   });
 }

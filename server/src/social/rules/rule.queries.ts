@@ -1,13 +1,20 @@
+import type { Page } from '@pressrow/contract/api.type';
+import type { Paging } from '@pressrow/contract/field.schema';
 import type {
   SocialRule,
   SocialSettings,
 } from '@pressrow/contract/social.type';
 import type { Queryable } from '../../platform/database';
-import { aggregateAsJson } from '../../platform/pagination';
+import {
+  aggregateAsJson,
+  buildPage,
+  MAX_POSITION,
+} from '../../platform/pagination';
 
 interface RuleRow extends SocialRule {
   /** When auto-post was switched on, or null while it is off. */
   autoPostSince: Date | null;
+  position: number;
 }
 
 interface SettingsRow extends SocialSettings {
@@ -23,9 +30,21 @@ const SOURCE_STATUSES_SQL = aggregateAsJson(
 export function listRules(db: Queryable, eventId: string): Promise<RuleRow[]> {
   return db.queryRows(
     `SELECT id, event_id AS "eventId", keywords, sources, sources_only AS "sourcesOnly", auto_post_since AS "autoPostSince",
-       auto_post_since IS NOT NULL AS "autoPost", ${SOURCE_STATUSES_SQL} AS "sourceStatuses"
+       auto_post_since IS NOT NULL AS "autoPost", ${SOURCE_STATUSES_SQL} AS "sourceStatuses", position
      FROM social_rules WHERE event_id = $1 ORDER BY position DESC`,
     [eventId],
+  );
+}
+
+export async function listRulePage(
+  db: Queryable,
+  eventId: string,
+  { cursor = MAX_POSITION, limit }: Paging,
+): Promise<Page<SocialRule>> {
+  const rules = await listRules(db, eventId);
+  return buildPage(
+    rules.filter(rule => rule.position < cursor),
+    limit,
   );
 }
 

@@ -1,3 +1,4 @@
+import { pagingSchema } from '@pressrow/contract/field.schema';
 import {
   socialRuleSchema,
   socialSettingsSchema,
@@ -8,9 +9,10 @@ import {
   defineEventResource,
 } from '../../accounts/access';
 import type { AppContext } from '../../context.type';
+import { loadStampedPage } from '../../live/change.queries';
 import { parseInput } from '../../platform/validation';
 import { stopAutoPost } from './auto-post.service';
-import { listRules } from './rule.queries';
+import { listRulePage } from './rule.queries';
 import {
   createRule,
   deleteRule,
@@ -29,7 +31,12 @@ export function registerRuleRoutes(context: AppContext): void {
 
   api.get('/events/:id/social-rules', async (request, response) => {
     const { eventId } = await authorizeEvent(context, request, 'social.curate');
-    response.json({ items: await listRules(db, eventId), next: null });
+    const paging = parseInput(pagingSchema, request.query);
+    response.json(
+      await loadStampedPage(db, eventId, () =>
+        listRulePage(db, eventId, paging),
+      ),
+    );
   });
 
   api.post('/events/:id/social-rules', async (request, response) => {
