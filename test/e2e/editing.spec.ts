@@ -6,6 +6,7 @@ import {
   getField,
   getPost,
   openConsole,
+  publishText,
   restartApp,
   selectPostAction,
   test,
@@ -97,6 +98,50 @@ test("an edit restored after a restart does not overwrite a colleague's newer on
   await expect(getPost(app, 'My text')).toContainText(
     'Someone else changed this post first',
   );
+});
+
+test('publishing a draft that has an unsaved edit opens that edit', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await newsroom.createPost(event, { body: 'Five hurt', state: 'draft' });
+  await selectPostAction(app, 'Five hurt', 'Edit');
+  await getField(app, 'Text').fill('Two hurt');
+  await restartApp(app);
+  await openConsole(app, event);
+  await selectPostAction(app, 'Five hurt', 'Publish');
+  await expect(getField(app, 'Text')).toHaveValue('Two hurt');
+});
+
+test('saving an unchanged post keeps its version', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await newsroom.createPost(event, { body: 'Original' });
+  await selectPostAction(app, 'Original', 'Edit');
+  await clickButton(app, 'Save');
+  await publishText(app, 'Later');
+  await expect
+    .poll(
+      async () =>
+        (await newsroom.owner.get(`/events/${event.id}/posts`)).body.items,
+    )
+    .toMatchObject([{ body: 'Later' }, { body: 'Original', version: 1 }]);
+});
+
+test('an edit to a deleted post says so and can be removed', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  const post = await newsroom.createPost(event, { body: 'Original' });
+  await selectPostAction(app, 'Original', 'Edit');
+  await getField(app, 'Text').fill('My text');
+  await newsroom.owner.delete(`/posts/${post.id}`);
+  await clickButton(app, 'Save');
+  await expect(getPost(app, 'My text')).toContainText('This post was deleted');
+  await clickButton(app, 'Remove from this device');
+  await clickSheetButton(app, 'Discard');
+  await expect(getPost(app, 'My text')).toHaveCount(0);
 });
 
 test('a takedown reaches readers of an ended event', async ({

@@ -52,6 +52,17 @@ export function usePostActions({
     });
   }
 
+  function openEditor(): void {
+    navigation.navigate('PostEditor', { row });
+  }
+
+  /** Opens the editor when the post has an unsaved edit, because `content` does not include that edit. */
+  async function publishDraft(): Promise<void> {
+    if (row.id in outbox.drafts.current()) openEditor();
+    else
+      await outbox.enqueueWrite(target, { draft: content, state: 'published' });
+  }
+
   async function confirmDelete(): Promise<void> {
     const variant = isUnsent ? 'withdraw' : 'delete';
     const isConfirmed = await confirm({
@@ -93,13 +104,11 @@ export function usePostActions({
     event && post?.state === 'published' ? postLink(event, post.id) : null;
   return [
     state === 'draft' &&
-      createAction('paper-plane', t('posts.publish'), () =>
-        outbox.enqueueWrite(target, { draft: content, state: 'published' }),
-      ),
+      createAction('paper-plane', t('posts.publish'), publishDraft),
     {
       icon: 'pencil',
       label: t('posts.edit'),
-      onPress: () => navigation.navigate('PostEditor', { row }),
+      onPress: openEditor,
     },
     mayWrite &&
       createAction(

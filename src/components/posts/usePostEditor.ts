@@ -22,6 +22,7 @@ export function usePostEditor({
   target,
   content,
   entry,
+  state: initialState,
 }: TimelineRow): PostEditor {
   const outbox = useOutbox();
   const [initialDraft] = useState<PostDraft>(() => ({
@@ -36,6 +37,9 @@ export function usePostEditor({
     outbox.drafts.removeDraft(id).catch(showFailure),
   );
 
+  // A queued post can be sent while it is open here, which would remove its local files.
+  useEffect(() => outbox.retainFiles(initialDraft), [outbox, initialDraft]);
+
   useEffect(() => {
     useEditingPost.setState({ postId: target.postId });
     return () => useEditingPost.setState({ postId: null });
@@ -49,11 +53,15 @@ export function usePostEditor({
   }
 
   async function enqueueEdit(state: Post['state']): Promise<void> {
-    await outbox.enqueueWrite(
-      { ...target, version: getBaseVersion() },
-      { draft, state },
-      id,
-    );
+    // Saving an unchanged post would increment its version and make a colleague's edit stale.
+    const isUnchanged =
+      draft === initialDraft && state === initialState && !entry?.failure;
+    if (!isUnchanged)
+      await outbox.enqueueWrite(
+        { ...target, version: getBaseVersion() },
+        { draft, state },
+        id,
+      );
     leavePage();
   }
 

@@ -5,6 +5,7 @@ import { test } from '../../../test/helpers/api-fixtures';
 import { createVideo } from '../../../test/helpers/media';
 import { toCapturedMedia } from '../../../test/helpers/memory-device';
 import { startTestPhone } from '../../../test/helpers/test-phone';
+import { EMPTY_DRAFT } from '../../libs/post-draft';
 import { importMedia } from '../attachment.service';
 import { DEFAULT_TIMINGS } from './outbox.service';
 
@@ -157,4 +158,20 @@ test('a video over 3 minutes is rejected on the device', async ({
   await expect(
     importMedia(session, { ...THREE_PIECE_VIDEO, durationSec: 181 }),
   ).rejects.toMatchObject({ code: 'video_too_long' });
+});
+
+test('an edit that was opened before its post was sent keeps the attachments', async ({
+  server,
+  newsroom,
+}) => {
+  const phone = await startTestPhone(server, newsroom);
+  const attachments = [await importMedia(phone.session, THREE_PIECE_VIDEO)];
+  phone.outbox.retainFiles({ ...EMPTY_DRAFT, attachments });
+  const target = await phone.publishPost('First', { attachments });
+  await phone.waitUntilSent();
+  await phone.editPost(target, 'Second', { attachments });
+  await phone.waitUntilSent();
+  expect(await phone.listServerPosts()).toMatchObject([
+    { body: 'Second', media: [{ uploadState: 'done' }] },
+  ]);
 });

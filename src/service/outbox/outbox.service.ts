@@ -17,7 +17,7 @@ import type {
 import { openDraftStore, type DraftStore } from '../draft.service';
 import type { Session } from '../session.service';
 import { openEntryStore, type EntryStore } from './entry-store.service';
-import { startFileCleanup } from './file-cleanup.service';
+import { startFileCleanup, type FileCleanup } from './file-cleanup.service';
 import {
   startSender,
   type Acknowledgement,
@@ -31,6 +31,7 @@ export interface Outbox extends Pick<
 > {
   entries: Observed<OutboxEntry[]>;
   drafts: DraftStore;
+  retainFiles: FileCleanup['retainFiles'];
   /** Creates or edits the post `target`, then removes the draft stored under `draftKey`. */
   enqueueWrite(
     target: PostTarget,
@@ -45,6 +46,8 @@ export interface Outbox extends Pick<
   /** Deletes a published post or withdraws a queued one. */
   enqueueDelete(target: PostTarget): Promise<void>;
   retryEntry(entryId: string): Promise<void>;
+  /** Retries, oldest first, every entry of `eventId` that failed with `failureCode`. */
+  retryEventEntries(eventId: string, failureCode: string): Promise<void>;
   /** Drops an entry without telling the server. */
   discardEntry(entryId: string): Promise<void>;
   subscribeToAcknowledgements(
@@ -83,7 +86,7 @@ export async function openOutbox(
     openDraftStore(session.storage),
   ]);
   await removeEnqueuedDrafts(store, drafts);
-  const stopFileCleanup = await startFileCleanup(session, store, drafts);
+  const fileCleanup = await startFileCleanup(session, store, drafts);
   const acknowledgements = createEmitter<Acknowledgement>();
   /** By post key. An editor that was opened on a queued post still holds the target from before it was sent. */
   const acknowledgedTargets = new Map<string, PostTarget>();
@@ -121,9 +124,17 @@ export async function openOutbox(
     };
   }
 
+  async function retryEntry(entryId: string): Promise<void> {
+    await store.updateEntry(
+      entryId,
+      entry => entry && { ...entry, failure: null },
+    );
+  }
+
   return {
     entries: store,
     drafts,
+    retainFiles: fileCleanup.retainFiles,
     uploadProgress: sender.uploadProgress,
     sendingEntryId: sender.sendingEntryId,
     flushQueue: sender.flushQueue,
@@ -162,11 +173,12 @@ export async function openOutbox(
       });
       await drafts.removeDraft(id);
     },
-    async retryEntry(entryId) {
-      await store.updateEntry(
-        entryId,
-        entry => entry && { ...entry, failure: null },
-      );
+    retryEntry,
+    async retryEventEntries(eventId, failureCode) {
+      for (const { id, target, failure } of store.current()) {
+        if (target.eventId === eventId && failure?.code === failureCode)
+          await retryEntry(id);
+      }
     },
     async discardEntry(entryId) {
       await store.updateEntry(entryId, () => null);
@@ -174,7 +186,7 @@ export async function openOutbox(
     },
     close() {
       sender.stopSending();
-      stopFileCleanup();
+      fileCleanup.stopCleanup();
     },
   };
 }

@@ -177,6 +177,22 @@ describe('a refusal', () => {
     await expect.poll(phone.listServerBodies).toEqual(['Late']);
   });
 
+  test('of several posts by an ended event is retried at once, in order', async ({
+    server,
+    newsroom,
+  }) => {
+    const phone = await startTestPhone(server, newsroom);
+    await newsroom.owner.post(`/events/${phone.event.id}/end`);
+    for (const body of ['A', 'B', 'C']) await phone.publishPost(body);
+    await expect
+      .poll(() => phone.outbox.entries.current().filter(entry => entry.failure))
+      .toHaveLength(3);
+    await newsroom.owner.post(`/events/${phone.event.id}/reopen`);
+    await phone.outbox.retryEventEntries(phone.event.id, 'event_ended');
+    await phone.waitUntilSent();
+    expect(await phone.listServerBodies()).toEqual(['A', 'B', 'C']);
+  });
+
   test('of a stale edit keeps both texts', async ({ server, newsroom }) => {
     const phone = await startTestPhone(server, newsroom);
     const post = await newsroom.createPost(phone.event);
