@@ -12,6 +12,7 @@ import {
   PUBLISHER,
   type Login,
 } from './logins';
+import { uploadStoryPhoto } from './photo-upload';
 import { budget } from './stories/budget';
 import { election } from './stories/election';
 import { launch } from './stories/launch';
@@ -84,10 +85,14 @@ async function seedEvent(
   );
   if (start < now)
     await runAtMinute(0, () => clients.editor('POST', `/events/${id}/go-live`));
-  for (const { minute, by, ...post } of story.posts) {
+  for (const { minute, by, photo, ...post } of story.posts) {
+    const media = photo
+      ? [await uploadStoryPhoto(clients[by], orgId, photo)]
+      : [];
     await runAtMinute(minute, () =>
       clients[by]('POST', `/events/${id}/posts`, {
         ...post,
+        media,
         clientId: randomUUID(),
       }),
     );

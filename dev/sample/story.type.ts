@@ -1,10 +1,16 @@
 import type { NewEvent } from '@pressrow/contract/event.type';
+import type { MediaWords } from '@pressrow/contract/media.type';
 import type { NewPost } from '@pressrow/contract/post.type';
 
-export interface StoryPost extends Omit<NewPost, 'clientId'> {
+export interface StoryPhoto extends MediaWords {
+  svg: string;
+}
+
+export interface StoryPost extends Omit<NewPost, 'clientId' | 'media'> {
   /** Since the event started. */
   minute: number;
   by: 'owner' | 'editor';
+  photo?: StoryPhoto;
 }
 
 /** An invented event. Its people, clubs and companies don't exist. */

@@ -1,3 +1,5 @@
+import { PUBLISHER } from '../logins';
+import { drawCountingHall } from '../photos/counting-hall';
 import type { Story } from '../story.type';
 
 export const election: Story = {
@@ -53,6 +55,12 @@ export const election: Story = {
       keyMoment: true,
       headline: 'Recount in the leader’s ward',
       body: 'Council leader Ruth Penhale is said to be 14 votes behind in Ropewalk. The bundles are going back on the tables.',
+      photo: {
+        svg: drawCountingHall(),
+        caption: 'The Ropewalk recount begins at the Corn Exchange.',
+        credit: PUBLISHER,
+        alt: 'Three rows of counters at long tables of ballot papers',
+      },
     },
     {
       minute: 251,

@@ -1,3 +1,5 @@
+import { PUBLISHER } from '../logins';
+import { drawPhoneParts } from '../photos/phone-parts';
 import type { Story } from '../story.type';
 
 export const launch: Story = {
@@ -22,6 +24,12 @@ export const launch: Story = {
       keyMoment: true,
       headline: 'This is the Tern One',
       body: 'A 6.1-inch screen, an aluminium frame and eight ordinary screws. The battery, screen, cameras and charging port all come out, and nothing is glued.',
+      photo: {
+        svg: drawPhoneParts(),
+        caption: 'The Tern One, taken apart.',
+        credit: PUBLISHER,
+        alt: 'A phone’s screen, frame and back cover beside a screwdriver',
+      },
     },
     {
       minute: 21,

@@ -1,3 +1,5 @@
+import { PUBLISHER } from '../logins';
+import { drawStadium } from '../photos/stadium';
 import type { Story } from '../story.type';
 
 export const match: Story = {
@@ -54,6 +56,12 @@ export const match: Story = {
       keyMoment: true,
       headline: 'Half-time: City 0–1 Rovers',
       body: 'Nine shots to two, and City trail. They have the wind behind them after the break.',
+      photo: {
+        svg: drawStadium(),
+        caption: 'Nobody in the Ferry End has gone for a pie.',
+        credit: PUBLISHER,
+        alt: 'A full stand of red shirts behind a floodlit goal',
+      },
     },
     {
       minute: 84,
