@@ -36,7 +36,7 @@ export function createNewPostTarget(
 
 export function toPostTarget(
   event: EventRecord,
-  { id, authorId, clientId, version }: Post,
+  { id, authorId, clientId, version, headline, body }: Post,
 ): PostTarget {
   return {
     orgId: event.orgId,
@@ -44,6 +44,7 @@ export function toPostTarget(
     eventTitle: event.title,
     authorId,
     clientId,
+    summary: headline || body,
     postId: id,
     version,
   };

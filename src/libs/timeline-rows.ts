@@ -55,7 +55,7 @@ export function toEntryRow(entry: OutboxEntry): TimelineRow {
     {
       id,
       target,
-      content: EMPTY_DRAFT,
+      content: { ...EMPTY_DRAFT, body: target.summary ?? '' },
       state: 'published',
       pinned: false,
       keyMoment: false,

@@ -14,6 +14,8 @@ export function OutboxPage(): ReactNode {
   const { t } = useTranslation();
   const rows = useObserved(useOutbox().entries).map(toEntryRow);
   const [menuRow, setMenuRow] = useState<TimelineRow | null>(null);
+  // The menu closes when its entry is sent, because its actions no longer apply.
+  const currentMenuRow = rows.find(row => row.id === menuRow?.id) ?? null;
   return (
     <Screen title={t('outbox.title')}>
       {rows.length === 0 ? (
@@ -35,7 +37,7 @@ export function OutboxPage(): ReactNode {
           )}
         />
       )}
-      <PostMenu row={menuRow} onClosed={() => setMenuRow(null)} />
+      <PostMenu row={currentMenuRow} onClosed={() => setMenuRow(null)} />
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ export interface PostTarget extends Pick<
 > {
   orgId: string;
   eventTitle: string;
+  /** The headline or text of an existing post. The Outbox screen shows it for a flag or delete entry. */
+  summary?: string;
   /** Null until the server has acknowledged the post. */
   postId: string | null;
   /** The version that an edit is based on, or 0 for a new post. */

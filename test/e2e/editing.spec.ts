@@ -80,6 +80,23 @@ test('a stale edit shows both texts and can be merged', async ({
   await expect(getPost(await openReader(event), 'Merged text')).toBeVisible();
 });
 
+test("resolving a conflict keeps the colleague's correction", async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  const post = await newsroom.createPost(event, { body: 'Five hurt' });
+  await selectPostAction(app, 'Five hurt', 'Edit');
+  await getField(app, 'Text').fill('Two hurt, one badly');
+  await newsroom.owner.patch(`/posts/${post.id}`, {
+    version: 1,
+    body: 'Two hurt',
+    correction: 'We first said five',
+  });
+  await clickButton(app, 'Save');
+  await clickButton(app, 'Compare both');
+  await expect(getField(app, 'Correction')).toHaveValue('We first said five');
+});
+
 test("an edit restored after a restart does not overwrite a colleague's newer one", async ({
   newsroom,
   liveConsole: { app, event },

@@ -2,6 +2,7 @@ import {
   clickButton,
   expect,
   flipSwitches,
+  getButton,
   getField,
   getPost,
   openConsole,
@@ -73,6 +74,61 @@ test('the outbox sends while another screen is open', async ({
   await expect(
     getPost(await openReader(event), 'In the background'),
   ).toBeVisible();
+});
+
+test('a queued post is scrolled into view below many pinned posts', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  for (let index = 0; index < 8; index++)
+    await newsroom.createPost(event, { body: `Fact ${index}`, pinned: true });
+  await expect(getPost(app, 'Fact 7')).toBeVisible();
+  await flipSwitches(app, { airplane: true });
+  await publishText(app, 'From the tunnel');
+  await expect(getPost(app, 'From the tunnel')).toBeInViewport({ ratio: 0.9 });
+});
+
+test("a colleague's post appears on screen after the scroll below pinned posts", async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  for (let index = 0; index < 12; index++)
+    await newsroom.createPost(event, {
+      body: `Fact ${index}`,
+      pinned: index > 8,
+    });
+  await publishText(app, 'From the tunnel');
+  await expect(getPost(app, 'From the tunnel')).not.toContainText(
+    /Queued|Sending/,
+  );
+  await newsroom.createPost(event, { body: 'From the desk' });
+  await expect(getPost(app, 'From the desk')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the Outbox names a queued unpin and its post', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await newsroom.createPost(event, { body: 'Road closed', pinned: true });
+  await expect(getPost(app, 'Road closed')).toBeVisible();
+  await flipSwitches(app, { airplane: true });
+  await selectPostAction(app, 'Road closed', 'Unpin');
+  await clickButton(app, 'Back');
+  await clickButton(app, 'View');
+  await expect(getPost(app, 'Road closed')).toContainText('Waiting to unpin');
+});
+
+test('the Outbox menu closes when its post is sent', async ({
+  liveConsole: { app },
+}) => {
+  await flipSwitches(app, { airplane: true });
+  await publishText(app, 'From the tunnel');
+  await clickButton(app, 'Back');
+  await clickButton(app, 'View');
+  await clickButton(app, 'Post actions');
+  await expect(getButton(app, 'Withdraw')).toBeVisible();
+  await flipSwitches(app, { airplane: false });
+  await expect(getButton(app, 'Withdraw')).toBeHidden();
 });
 
 test('a post for an ended event offers Reopen and publish', async ({

@@ -15,22 +15,26 @@ import { useDraft } from './useDraft';
 import { useMediaCapture } from './useMediaCapture';
 import { useSubmitDraft } from './useSubmitDraft';
 
-export function Composer({ onEnqueued }: { onEnqueued(): void }): ReactNode {
+export function Composer({
+  onEnqueued,
+}: {
+  onEnqueued(postKey: string): void;
+}): ReactNode {
   const { t } = useTranslation();
   const editor = useDraft(useConsole().event.id);
   const { draft, updateDraft } = editor;
   const capture = useMediaCapture(editor);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { isSubmitting, submitDraft } = useSubmitDraft(() => {
+  const { isSubmitting, submitDraft } = useSubmitDraft(postKey => {
     setIsExpanded(false);
-    onEnqueued();
+    onEnqueued(postKey);
   });
   const isBlocked =
     isDraftEmpty(draft) || exceedsTextLimits(draft) || capture.isImporting;
 
   return (
-    <View className="shrink border-t border-line bg-surface">
+    <View className="shrink justify-end overflow-hidden border-t border-line bg-surface">
       <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
         {capture.feedback}
         <AttachmentList editor={editor} />

@@ -1,7 +1,7 @@
 import type { EventRecord } from '@pressrow/contract/event.type';
 import type { Post } from '@pressrow/contract/post.type';
 import { i18n } from '@/src/libs/i18n';
-import { createNewPostTarget } from '@/src/libs/outbox-entry';
+import { createNewPostTarget, getPostKey } from '@/src/libs/outbox-entry';
 import { useConsole } from '@/src/providers/console.provider';
 import { useIsOnline } from '@/src/providers/device.provider';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
@@ -43,7 +43,7 @@ async function ensureEventAccepts(
 }
 
 /** Returns a function that moves the composer's draft into the outbox and then calls `onEnqueued`. */
-export function useSubmitDraft(onEnqueued: () => void): {
+export function useSubmitDraft(onEnqueued: (postKey: string) => void): {
   isSubmitting: boolean;
   submitDraft(state: Post['state']): void;
 } {
@@ -58,12 +58,9 @@ export function useSubmitDraft(onEnqueued: () => void): {
     if (isOnline && !(await ensureEventAccepts(event, state))) return;
     const draft = outbox.drafts.current()[event.id];
     if (!draft) return;
-    await outbox.enqueueWrite(
-      createNewPostTarget(event, userId),
-      { draft, state },
-      event.id,
-    );
-    onEnqueued();
+    const target = createNewPostTarget(event, userId);
+    await outbox.enqueueWrite(target, { draft, state }, event.id);
+    onEnqueued(getPostKey(target));
   }
 
   return {

@@ -43,7 +43,12 @@ function PendingStatus({ entry }: { entry: OutboxEntry }): ReactNode {
       {entry.type === 'delete' && (
         <Text variant="secondary">{t('outbox.deletePending')}</Text>
       )}
-      {entry.type !== 'delete' && !isOnline && (
+      {entry.type === 'flag' && (
+        <Text variant="secondary">
+          {t(`outbox.flagPending.${entry.flag}.${entry.value ? 'on' : 'off'}`)}
+        </Text>
+      )}
+      {entry.type === 'write' && !isOnline && (
         <Text variant="secondary">{t('outbox.offlineHint')}</Text>
       )}
     </View>

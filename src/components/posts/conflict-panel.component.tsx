@@ -26,8 +26,16 @@ export function ConflictPanel({
       </Text>
       <View className="gap-2 rounded-xl bg-surface p-3">
         <Text variant="label">{t('posts.conflict.theirs')}</Text>
-        <Text selectable>{joinPostText(currentPost)}</Text>
+        <Text selectable>
+          {joinPostText({ ...currentPost, correction: null })}
+        </Text>
         <MediaGrid attachments={toDraft(currentPost).attachments} />
+        {currentPost.correction ? (
+          <View>
+            <Text variant="label">{t('posts.fields.correction')}</Text>
+            <Text selectable>{currentPost.correction}</Text>
+          </View>
+        ) : null}
       </View>
       <Button
         variant="outline"

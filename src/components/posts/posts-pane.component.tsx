@@ -1,6 +1,5 @@
 import { canReopen } from '@pressrow/contract/event-rules';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Composer } from '@/src/components/composer/composer.component';
@@ -8,7 +7,6 @@ import { EventStatusBanner } from '@/src/components/console/event-status-banner.
 import { OutboxBanner } from '@/src/components/outbox/outbox-banner.component';
 import { Button, IconButton } from '@/src/components/ui/button';
 import { KeptPane } from '@/src/components/ui/screen';
-import type { TimelineRow } from '@/src/libs/timeline-rows';
 import { useConsole } from '@/src/providers/console.provider';
 import { useMay } from '@/src/providers/newsroom.provider';
 import { useOutbox } from '@/src/providers/outbox.provider';
@@ -24,7 +22,7 @@ export function PostsPane(): ReactNode {
   const [view, setView] = useState<'timeline' | 'search' | 'drafts'>(
     'timeline',
   );
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [enqueuedPostKey, setEnqueuedPostKey] = useState<string | null>(null);
   // Unsent text stays reachable even after the event can no longer be reopened.
   const hasComposer =
     mayWrite &&
@@ -61,11 +59,9 @@ export function PostsPane(): ReactNode {
               onPress={() => setView('search')}
             />
           </View>
-          <Timeline ref={listRef} />
+          <Timeline enqueuedPostKey={enqueuedPostKey} />
         </View>
-        {hasComposer && (
-          <Composer onEnqueued={() => listRef.current?.scrollToTop()} />
-        )}
+        {hasComposer && <Composer onEnqueued={setEnqueuedPostKey} />}
       </KeptPane>
     </>
   );

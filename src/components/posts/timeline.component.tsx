@@ -1,5 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/src/components/ui/states';
 import { buildTimelineRows, type TimelineRow } from '@/src/libs/timeline-rows';
@@ -9,10 +15,14 @@ import { PINNED_SOURCE, TIMELINE_SOURCE } from '@/src/service/post.service';
 import { useObserved } from '@/src/store/useObserved';
 import { PostList } from './post-list.component';
 
+/** Leaves the end of the preceding row in view. That row anchors the scroll position, so later posts appear on screen. */
+const ENQUEUED_ROW_OFFSET = -44;
+
 export function Timeline({
-  ref,
+  enqueuedPostKey,
 }: {
-  ref: Ref<FlashListRef<TimelineRow>>;
+  /** The post that the composer enqueued last. The list scrolls to it once, because pinned posts can fill the screen. */
+  enqueuedPostKey: string | null;
 }): ReactNode {
   const { t } = useTranslation();
   const { event } = useConsole();
@@ -30,6 +40,21 @@ export function Timeline({
     [event, posts.items, pinnedPosts.items, entries],
   );
 
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const scrollToRow = useEffectEvent((rowId: string) => {
+    const index = rows.findIndex(row => row.id === rowId);
+    if (index > 0)
+      void listRef.current?.scrollToIndex({
+        index,
+        viewOffset: ENQUEUED_ROW_OFFSET,
+      });
+    else listRef.current?.scrollToTop();
+  });
+
+  useEffect(() => {
+    if (enqueuedPostKey) scrollToRow(enqueuedPostKey);
+  }, [enqueuedPostKey]);
+
   async function reloadPosts(): Promise<void> {
     await Promise.all([posts.reload(), pinnedPosts.reload()]);
   }
@@ -38,7 +63,7 @@ export function Timeline({
   const items = posts.items || rows.some(row => row.entry) ? rows : null;
   return (
     <PostList
-      ref={ref}
+      ref={listRef}
       list={{ ...posts, items, reload: reloadPosts }}
       empty={
         <EmptyState

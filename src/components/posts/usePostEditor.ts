@@ -25,14 +25,16 @@ export function usePostEditor({
   state: initialState,
 }: TimelineRow): PostEditor {
   const outbox = useOutbox();
+  const conflictingPost = entry?.failure?.currentPost;
   const [initialDraft] = useState<PostDraft>(() => ({
     ...content,
+    // An edit without a correction must not remove the one that a colleague has published since.
+    correction: content.correction ?? conflictingPost?.correction ?? null,
     baseVersion: target.version,
   }));
   const editor = useDraft(id, initialDraft);
   const { draft } = editor;
   const { runAction } = useAsyncAction();
-  const conflictingPost = entry?.failure?.currentPost;
   const leavePage = useLeaveGuard(draft !== initialDraft, () =>
     outbox.drafts.removeDraft(id).catch(showFailure),
   );
