@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { EmbedDetails } from '@/src/components/event-form/embed-details.component';
 import { EventForm } from '@/src/components/event-form/event-form.component';
 import { KeptPane, Screen } from '@/src/components/ui/screen';
@@ -49,7 +50,10 @@ export function EventFormPage({ route }: PageProps<'EventForm'>): ReactNode {
             key={tab}
             label={t(`eventForm.tabs.${tab}`)}
             isChosen={tab === selectedTab}
-            onPress={() => setSelectedTab(tab)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setSelectedTab(tab);
+            }}
           />
         ))}
       </TopTabs>

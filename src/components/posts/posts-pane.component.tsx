@@ -1,7 +1,7 @@
 import { canReopen } from '@pressrow/contract/event-rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Composer } from '@/src/components/composer/composer.component';
 import { EventStatusBanner } from '@/src/components/console/event-status-banner.component';
 import { OutboxBanner } from '@/src/components/outbox/outbox-banner.component';
@@ -50,7 +50,10 @@ export function PostsPane(): ReactNode {
                 variant="ghost"
                 size="small"
                 label={t('posts.drafts')}
-                onPress={() => setView('drafts')}
+                onPress={() => {
+                  Keyboard.dismiss();
+                  setView('drafts');
+                }}
               />
             )}
             <IconButton

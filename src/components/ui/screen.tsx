@@ -69,7 +69,10 @@ export function ScrollBody({
   );
 }
 
-/** Stays mounted while hidden, so that it keeps its place and its typed text. */
+/**
+ * Stays mounted while hidden, so that it keeps its scroll offset and its typed text. It also keeps its layout:
+ * under `display: none` FlashList measures every row as 0 px high, renders them all and loads every page.
+ */
 export function KeptPane({
   isVisible,
   className = '',
@@ -78,8 +81,13 @@ export function KeptPane({
   return (
     <View
       aria-hidden={!isVisible}
-      className={isVisible ? `flex-1 ${className}` : 'absolute inset-0'}
-      style={{ display: isVisible ? 'flex' : 'none' }}
+      collapsable={false}
+      pointerEvents={isVisible ? 'auto' : 'none'}
+      className={
+        isVisible
+          ? `flex-1 ${className}`
+          : 'absolute inset-0 opacity-0 web:invisible'
+      }
     >
       {children}
     </View>
