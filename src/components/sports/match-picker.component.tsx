@@ -2,6 +2,7 @@ import type { Match } from '@pressrow/contract/sports.type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { ConfirmSheet } from '@/src/components/ui/confirm-sheet';
 import { SheetFrame } from '@/src/components/ui/sheet-frame';
 import { MatchCalendar } from './match-calendar.component';
 
@@ -34,6 +35,7 @@ export function MatchPicker({
       <View className="shrink" style={{ height }}>
         <MatchCalendar onSelect={selectMatch} />
       </View>
+      {isOpen && <ConfirmSheet />}
     </SheetFrame>
   );
 }

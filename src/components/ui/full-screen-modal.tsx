@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { ConfirmSheet } from './confirm-sheet';
 import { Text } from './text';
 
 /** A black screen for the camera and the media viewer. It opens when mounted. */
@@ -50,6 +51,7 @@ export function FullScreenModal({
         </View>
         {children}
       </View>
+      <ConfirmSheet />
     </Modal>
   );
 }

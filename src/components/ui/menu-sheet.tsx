@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { IconAction } from '@/src/types/ui.type';
+import { ConfirmSheet } from './confirm-sheet';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { SheetFrame } from './sheet-frame';
@@ -58,6 +59,7 @@ export function MenuSheet({
             </Pressable>
           ))}
       </ScrollView>
+      {outcome === null && <ConfirmSheet />}
     </SheetFrame>
   );
 }

@@ -1,6 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -27,6 +32,12 @@ export function SheetFrame({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const notifyClosed = (): void => onClosed?.();
+  // `onModalHide` fires before iOS has dismissed the view controller, and only iOS has `onDismiss`.
+  const closedHandler =
+    Platform.OS === 'ios'
+      ? { onDismiss: notifyClosed }
+      : { onModalHide: notifyClosed };
   return (
     <Modal
       isVisible={isOpen}
@@ -42,7 +53,7 @@ export function SheetFrame({
       style={{ margin: 0 }}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onClosed?.()}
+      {...closedHandler}
     >
       <KeyboardAvoidingView
         behavior="padding"
