@@ -9,9 +9,11 @@ export function parseAppLink(link: string): AppLink | null {
   const [, subject, id, query] =
     /^pressrow:\/\/([\w-]+)(?:\/([\w-]+))?\/?(?:\?([^#]*))?/i.exec(link) ?? [];
   if (!subject) return null;
-  return {
-    subject,
-    id,
-    params: Object.fromEntries(new URLSearchParams(query ?? '')),
-  };
+  try {
+    const params = Object.fromEntries(new URLSearchParams(query ?? ''));
+    return { subject, id, params };
+  } catch {
+    // React Native's URLSearchParams throws on an incomplete escape, as in a truncated link.
+    return null;
+  }
 }

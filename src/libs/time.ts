@@ -4,15 +4,29 @@ import { i18n } from './i18n';
 // Making a formatter is slow in Hermes, and a list asks for every row.
 const zoneNames = new Map<number, string>();
 
-function zoneName(date: Date): string {
+/** Matches "BST" or "MEZ", but not the prefix of an offset. */
+const ZONE_ABBREVIATION = /\b(?!GMT|UTC)[A-Z]{2,}\b(?![+−-])/;
+
+/** Returns "GMT+1" or "GMT-3:30". */
+function formatZoneOffset(date: Date): string {
+  const offset = moment(date).format('Z');
+  return `GMT${offset.replace(/^([+-])0/, '$1').replace(':00', '')}`;
+}
+
+/** Avoids `formatToParts`: on iOS, Hermes reports the `timeZoneName` of "GMT+1" as "GMT". */
+function formatZoneName(date: Date): string {
+  const formattedDate = new Intl.DateTimeFormat(undefined, {
+    timeZoneName: 'short',
+  }).format(date);
+  const abbreviation = ZONE_ABBREVIATION.exec(formattedDate)?.[0];
+  if (abbreviation) return abbreviation;
+  if (date.getTimezoneOffset() !== 0) return formatZoneOffset(date);
+  return formattedDate.includes('UTC') ? 'UTC' : 'GMT';
+}
+
+function getZoneName(date: Date): string {
   const offset = date.getTimezoneOffset();
-  const name =
-    zoneNames.get(offset) ??
-    new Intl.DateTimeFormat(undefined, { timeZoneName: 'short' })
-      .formatToParts(date)
-      .filter(part => part.type === 'timeZoneName')
-      .map(part => part.value)
-      .join('');
+  const name = zoneNames.get(offset) ?? formatZoneName(date);
   zoneNames.set(offset, name);
   return name;
 }
@@ -20,7 +34,7 @@ function zoneName(date: Date): string {
 /** "14:05 GMT", in the viewer's zone. */
 export function formatTime(at: MomentInput): string {
   const time = moment(at);
-  return `${time.format('HH:mm')} ${zoneName(time.toDate())}`;
+  return `${time.format('HH:mm')} ${getZoneName(time.toDate())}`;
 }
 
 /** "Today", "Sat 9 Jan" or, in another year, "25 Oct 2026". */
