@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/src/components/ui/icon';
 import { useColors } from '@/src/libs/theme';
@@ -18,7 +19,8 @@ import type { TabRoutes } from '@/src/types/route.type';
 import type { IconName } from '@/src/types/ui.type';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const TAB_BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 42;
+const LABEL_HEIGHT = 16;
 
 function createTabOptions(
   title: string,
@@ -36,6 +38,9 @@ function BottomTabs(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS does not scale tab labels: it shows its large content viewer instead.
+  const labelHeight = LABEL_HEIGHT * (Platform.OS === 'ios' ? 1 : fontScale);
   const unreadCount = useObserved(useSupport().unreadReplies);
   const unreadOptions = unreadCount > 0 && {
     tabBarBadge: unreadCount,
@@ -52,7 +57,7 @@ function BottomTabs(): ReactNode {
           fontWeight: 'normal',
           fontSize: 12,
         },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + bottom },
       }}
     >
       <Tab.Screen

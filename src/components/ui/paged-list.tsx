@@ -11,7 +11,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { failureText } from '@/src/libs/i18n';
 import { useIsOnline } from '@/src/providers/device.provider';
 import type { ListControls, ListState } from '@/src/types/list.type';
@@ -28,6 +28,9 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 
 /** At the top, new rows push in. Further down, what is being read stays put. */
 const FOLLOW_AT_TOP = { autoscrollToTopThreshold: 24 };
+
+/** An iPhone's keyboard has no key that hides it, and a tap on a row does not. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 const idOf = ({ id }: { id: string }): string => id;
 
@@ -65,6 +68,7 @@ export function PagedList<Item extends { id: string }>({
           data={items}
           keyExtractor={idOf}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           maintainVisibleContentPosition={FOLLOW_AT_TOP}
           refreshing={isRefreshing}
           onRefresh={refresh}
