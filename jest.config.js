@@ -28,5 +28,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSPILED_PREFIXES.join('|')})`,
   ],
+  clearMocks: true,
   testTimeout: 120_000,
 };
