@@ -34,6 +34,10 @@ export function createChatPostExtension(
       'commentCount', coalesce((SELECT live FROM message_counts WHERE scope_id = posts.id), 0),
       'quotedMessage', (SELECT json_build_object('state', messages.state, 'text', text, 'readerName', reader_name)
         FROM messages WHERE messages.id = posts.quoted_message_id))`,
+    buildSearchSql:
+      patternSql => `SELECT id FROM posts WHERE event_id = $1 AND quoted_message_id IS NOT NULL
+      AND (SELECT messages.state = 'live' AND messages.search_text LIKE ${patternSql}
+           FROM messages WHERE messages.id = quoted_message_id)`,
     toPublicFields,
     toConsoleFields: data => ({
       ...toPublicFields(data),

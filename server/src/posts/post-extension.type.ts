@@ -6,6 +6,8 @@ import type { EventTransaction } from '../live/live.type';
 export interface PostExtension<Data = unknown> {
   /** An SQL expression over the current `posts` row. Its value, converted to JSON, is passed as `data`. */
   dataSql: string;
+  /** Returns a query for the ids of event $1's posts in which this feature shows text that is LIKE `patternSql`. */
+  buildSearchSql?(patternSql: string): string;
   toConsoleFields(data: Data): Partial<Post>;
   toPublicFields(data: Data): Partial<PublicPost>;
   /** Runs in the transaction that first publishes `post`. */

@@ -66,6 +66,20 @@ export async function getPost(
   return post;
 }
 
+/** Returns a condition that matches a post's own text, and the text that extensions show in it. */
+function buildSearchCondition(
+  { postExtensions }: AppContext,
+  patternSql: string,
+): string {
+  const extensionConditions = postExtensions
+    .flatMap(extension => extension.buildSearchSql?.(patternSql) ?? [])
+    .map(postIdsSql => `id = ANY(ARRAY(${postIdsSql}))`);
+  return [
+    `(search_text <> '' AND search_text LIKE ${patternSql})`,
+    ...extensionConditions,
+  ].join(' OR ');
+}
+
 export async function listPosts(
   context: AppContext,
   { eventId, role }: EventActor,
@@ -75,7 +89,7 @@ export async function listPosts(
     context,
     `event_id = $1 AND deleted_at IS NULL AND position < $2 AND ($4 OR state = 'published')
        AND ($5::text IS NULL OR state = $5)
-       AND ($6::text IS NULL OR (search_text <> '' AND search_text LIKE build_like_pattern($6)))
+       AND ($6::text IS NULL OR ${buildSearchCondition(context, 'build_like_pattern($6)')})
      ORDER BY position DESC LIMIT $3`,
   );
   const pinnedSql = buildPostQuery(

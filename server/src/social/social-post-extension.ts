@@ -34,6 +34,9 @@ export function createSocialPostExtension(
 
   return {
     dataSql: DATA_SQL,
+    buildSearchSql:
+      patternSql => `SELECT post_id FROM social_items WHERE event_id = $1 AND state = 'added' AND NOT is_removed
+      AND normalize_search_text(author || ' ' || text) LIKE ${patternSql}`,
     toConsoleFields: ({ item, crossPostResults }) => ({
       socialItemId: item?.id ?? null,
       socialItem: toVisibleCard(item),
