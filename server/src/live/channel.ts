@@ -1,7 +1,7 @@
 import type { StoredChange } from '@pressrow/contract/change.type';
 import type { PublicChange } from '@pressrow/contract/public.type';
 import type { Role } from '@pressrow/contract/roles';
-import { SECOND } from '@pressrow/contract/time';
+import { MINUTE, SECOND } from '@pressrow/contract/time';
 import { LRUCache } from 'lru-cache';
 import { coalesceCalls } from '../platform/concurrency';
 import type { Platform } from '../platform/platform.type';
@@ -24,6 +24,8 @@ type ResponseCache = LRUCache<string, CacheEntry, () => Promise<CacheEntry>>;
 
 const CHAT_TICK_MS = 100;
 const MAX_UNCONFIRMED_MS = 2 * SECOND;
+/** Bounds the age of cached data that changes without a stamp: bylines and headshots. */
+const MAX_CACHE_AGE_MS = MINUTE;
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 /** Added to each entry's size, to bound the number of small entries. */
 const CACHE_ENTRY_OVERHEAD_BYTES = 8192;
@@ -54,6 +56,7 @@ export class Channel {
   private confirmedAt = performance.now();
   private lastReadAt = 0;
   private cache = createResponseCache();
+  private cacheExpiresAt = performance.now() + MAX_CACHE_AGE_MS;
   private tickTimer: NodeJS.Timeout | undefined;
   private readonly refresh = coalesceCalls(() => this.readChanges());
 
@@ -94,6 +97,10 @@ export class Channel {
 
   /** Takes the event's `latestStamp` from a query that started at `queriedAt`. This recovers from a lost NOTIFY. */
   handlePoll(latestStamp: number, queriedAt: number): void {
+    if (queriedAt >= this.cacheExpiresAt) {
+      this.cache = createResponseCache();
+      this.cacheExpiresAt = queriedAt + MAX_CACHE_AGE_MS;
+    }
     if (latestStamp <= this.stamp)
       this.confirmedAt = Math.max(this.confirmedAt, queriedAt);
     else this.handleWrite(true);

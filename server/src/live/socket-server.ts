@@ -1,4 +1,5 @@
 import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { SOCKET_CLOSE_BASE } from '@pressrow/contract/change.type';
 import { SECOND } from '@pressrow/contract/time';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -89,6 +90,24 @@ async function acceptConnection(
   connection.sendChanges([{ type: 'ready' }]);
 }
 
+/**
+ * Returns the connection to `httpServer`, with `request` minus its Upgrade header. Node emits `upgrade` for any
+ * protocol, and some HTTP clients, such as Java's, offer HTTP/2 with every request.
+ */
+function declineUpgrade(
+  httpServer: Server,
+  request: IncomingMessage,
+  tcpSocket: Duplex,
+  head: Buffer,
+): void {
+  const headerLines = Object.entries(request.headers)
+    .filter(([name]) => name !== 'upgrade')
+    .map(([name, value]) => `${name}: ${value}\r\n`);
+  const requestHead = `${request.method} ${request.url} HTTP/${request.httpVersion}\r\n${headerLines.join('')}\r\n`;
+  tcpSocket.unshift(Buffer.concat([Buffer.from(requestHead, 'latin1'), head]));
+  httpServer.emit('connection', tcpSocket);
+}
+
 /** Serves the consoles' WebSocket at /ws on `httpServer`. */
 export function startSocketServer(
   context: AppContext,
@@ -104,6 +123,10 @@ export function startSocketServer(
   const awaitingPong = new WeakSet<WebSocket>();
 
   httpServer.on('upgrade', (request, tcpSocket, head) => {
+    if (request.headers.upgrade?.toLowerCase() !== 'websocket') {
+      declineUpgrade(httpServer, request, tcpSocket, head);
+      return;
+    }
     socketServer.handleUpgrade(request, tcpSocket, head, socket => {
       socket.on('error', err =>
         logger.debug({ err }, 'WebSocket protocol error'),
