@@ -52,6 +52,43 @@ test('a reader picks a name once, without a cookie', async ({
   expect(await page.context().cookies()).toEqual([]);
 });
 
+test.describe('with a pending message', () => {
+  test('the sender still sees it after a reload', async ({
+    newsroom,
+    openReader,
+  }) => {
+    const page = await openReader(await newsroom.createLiveEvent());
+    await sendInThread(getChatRoom(page), 'What a night', 'Grum');
+    await page.reload();
+    await expect(getChatRoom(page).getByRole('listitem')).toHaveText([
+      /Waiting for approval.*What a night/,
+    ]);
+  });
+
+  for (const laterCount of [2, 200]) {
+    test(`approved while the page is unloaded, it is not shown as waiting behind ${laterCount} later messages`, async ({
+      server,
+      newsroom,
+      openReader,
+    }) => {
+      const event = await newsroom.createLiveEvent();
+      const page = await openReader(event);
+      const room = getChatRoom(page);
+      const articleUrl = page.url();
+      await sendInThread(room, 'What a night', 'Grum');
+      await page.goto('about:blank');
+      const { body } = await newsroom.owner.get(
+        `/events/${event.id}/messages?state=pending`,
+      );
+      await newsroom.owner.post(`/messages/${body.items[0].id}/approve`);
+      await insertMessages(server.db, event.id, laterCount);
+      await page.goto(articleUrl);
+      await expect(getButton(room, 'Report').last()).toBeVisible();
+      await expect(room).not.toContainText('Waiting for approval');
+    });
+  }
+});
+
 test('with localStorage throwing, two messages arrive under one reader', async ({
   newsroom,
   event,

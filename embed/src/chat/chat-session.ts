@@ -1,21 +1,10 @@
 import { changesOf } from '@pressrow/contract/catch-up';
-import type {
-  MessageReceipt,
-  NewReply,
-  PublicMessage,
-  Reader,
-} from '@pressrow/contract/chat.type';
+import type { NewReply, Reader } from '@pressrow/contract/chat.type';
 import type { ErrorDetail } from '@pressrow/contract/api.type';
 import { SECOND } from '@pressrow/contract/time';
 import type { Feed } from '../live/feed';
 import { useLiveblog } from '../liveblog/context';
-
-/** A live message, or the local copy of one that this reader sent, which has a `state`. */
-export type ThreadMessage = Pick<
-  PublicMessage,
-  'id' | 'postId' | 'readerName' | 'text' | 'createdAt' | 'position'
-> &
-  Partial<PublicMessage & MessageReceipt>;
+import { createSentMessageStore, type SentMessageStore } from './sent-messages';
 
 /** The fields are set when the server refused the request. */
 export type RequestError = Partial<ErrorDetail & { retryAfterSec: string }>;
@@ -25,8 +14,7 @@ export interface ChatSession {
   feed: Feed;
   /** Unsent text by post id, and under null for the chat room. */
   drafts: Map<string | null, NewReply>;
-  /** By id, until the stream delivers them. */
-  sentMessages: Map<string, ThreadMessage>;
+  sentMessages: SentMessageStore;
   getReader(): Reader | undefined;
   registerReader(name: string): Promise<void>;
   /** Posts `body` to `path` as the reader. Rejects with a `RequestError`. */
@@ -58,7 +46,7 @@ async function postJson<Result>(
 
 function createChatSession(feed: Feed, publisher: string): ChatSession {
   const storageKey = `pressrow:${new URL(feed.url).host}:${publisher}`;
-  const sentMessages = new Map<string, ThreadMessage>();
+  const sentMessages = createSentMessageStore(`pressrow:sent:${feed.url}`);
 
   function getReader(): Reader | undefined {
     try {
@@ -81,7 +69,7 @@ function createChatSession(feed: Feed, publisher: string): ChatSession {
   feed.listen({
     changes(changes) {
       for (const { data } of changesOf(changes, 'chat.message', 'chat.update'))
-        sentMessages.delete(data.id);
+        sentMessages.removeMessage(data.id);
     },
   });
 

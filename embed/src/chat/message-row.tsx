@@ -5,8 +5,8 @@ import { useState } from 'preact/hooks';
 import { useClock } from '../language/clock';
 import { useWording } from '../language/language';
 import { TypedText } from '../post/typed-text';
-import type { ThreadMessage } from './chat-session';
 import { chatWording } from './chat.wording';
+import type { ThreadMessage } from './sent-messages';
 
 interface Props {
   message: ThreadMessage;

@@ -44,7 +44,7 @@ export function Thread({ session, postId }: Props): VNode {
     showNewest();
     // The stream can deliver a message, and even its removal, before the response does.
     if (!thread.list?.outside.has(message.id))
-      sentMessages.set(message.id, {
+      sentMessages.addMessage({
         ...message,
         position: thread.list?.items[0]?.position ?? 0,
       });
@@ -62,10 +62,20 @@ export function Thread({ session, postId }: Props): VNode {
 
   const { list, status } = thread;
   const liveMessages = list?.items ?? [];
-  const unconfirmedMessages = [...sentMessages.values()].filter(
-    sent =>
-      sent.postId === postId && !liveMessages.some(({ id }) => id === sent.id),
-  );
+  // A message approved while the page was unloaded arrives in a page of the list, not on the stream.
+  useEffect(() => {
+    list?.items.forEach(({ id }) => sentMessages.removeMessage(id));
+  }, [list, sentMessages]);
+  // A copy older than the loaded pages is left out, because its live version may be in the next page.
+  const minPosition = list?.next ? (liveMessages.at(-1)?.position ?? 0) : 0;
+  const unconfirmedMessages = sentMessages
+    .listMessages()
+    .filter(
+      sent =>
+        sent.postId === postId &&
+        sent.position >= minPosition &&
+        !liveMessages.some(({ id }) => id === sent.id),
+    );
   const messages = [...liveMessages, ...unconfirmedMessages].sort(
     (a, b) => a.position - b.position,
   );

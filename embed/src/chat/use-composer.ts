@@ -3,8 +3,9 @@ import { TEXT_LIMITS } from '@pressrow/contract/limits';
 import type { RefObject } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { useWording } from '../language/language';
-import type { ChatSession, RequestError, ThreadMessage } from './chat-session';
+import type { ChatSession, RequestError } from './chat-session';
 import { chatWording } from './chat.wording';
+import type { ThreadMessage } from './sent-messages';
 
 /** The requests that a reader makes in one thread. They share the name field and the error line. */
 export interface Composer {
