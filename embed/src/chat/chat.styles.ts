@@ -129,7 +129,18 @@ export const chatStyles = /* css */ `
     resize: none;
   }
   ::placeholder {
+    overflow: hidden;
     color: var(--muted);
+    white-space: nowrap;
+    text-overflow: ellipsis;
+  }
+  @container (width < 360px) {
+    .composer {
+      padding-inline: 8px;
+    }
+    .composer .button {
+      padding-inline: 12px;
+    }
   }
   @container (width < 760px) {
     [data-tab='posts'] .room,

@@ -41,6 +41,10 @@ export const socialStyles = /* css */ `
     text-decoration: none;
     cursor: pointer;
   }
+  .social figcaption a::after {
+    content: '↗︎' / '';
+    margin-left: 4px;
+  }
   .social p + a {
     text-align: right;
   }
