@@ -2,6 +2,7 @@ import { needsOwnContent } from '@pressrow/contract/post-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { QuotedMessage } from '@/src/components/chat/quoted-message.component';
 import { AttachmentList } from '@/src/components/composer/attachment-list.component';
 import {
   BodyCounter,
@@ -62,21 +63,27 @@ export function PostEditorPage({ route }: PageProps<'PostEditor'>): ReactNode {
           />
         )}
         <DraftInput editor={editor} field="headline" />
-        <View className="gap-1">
-          <DraftInput
-            editor={editor}
-            field="body"
-            multiline
-            error={isMissingContent ? t('posts.emptyError') : undefined}
-          />
-          <BodyCounter body={editor.draft.body} />
-        </View>
-        <DraftInput
-          editor={editor}
-          field="quoteBy"
-          hint={t('posts.quoteHint')}
-          autoCapitalize="words"
-        />
+        {row.post?.origin === 'message' ? (
+          <QuotedMessage post={row.post} />
+        ) : (
+          <>
+            <View className="gap-1">
+              <DraftInput
+                editor={editor}
+                field="body"
+                multiline
+                error={isMissingContent ? t('posts.emptyError') : undefined}
+              />
+              <BodyCounter body={editor.draft.body} />
+            </View>
+            <DraftInput
+              editor={editor}
+              field="quoteBy"
+              hint={t('posts.quoteHint')}
+              autoCapitalize="words"
+            />
+          </>
+        )}
         {row.target.postId !== null && !isDraft && (
           <DraftInput
             editor={editor}

@@ -8,7 +8,9 @@ import {
   flipSwitches,
   getButton,
   getField,
+  getPost,
   openConsole,
+  selectPostAction,
   test,
 } from './fixtures';
 import {
@@ -167,6 +169,24 @@ test.describe('with one pending message', () => {
     ]);
   });
 
+  test('a post made from the message takes a headline, and has no field for the reader’s words', async ({
+    liveConsole: { app, event },
+    openReader,
+  }) => {
+    await app.getByText('Who scored?').click();
+    await clickSheetButton(app, 'Make a post');
+    await app.getByRole('tab', { name: 'Posts' }).click();
+    await selectPostAction(app, 'Who scored?', 'Edit');
+    await getField(app, 'Headline').fill('Your questions');
+    await expect(
+      getField(app, 'Text').or(getField(app, 'Speaker')),
+    ).toHaveCount(0);
+    await clickButton(app, 'Save');
+    await expect(
+      getPost(await openReader(event), 'Your questions'),
+    ).toContainText('Who scored?');
+  });
+
   test('a pasted word list flags a message and names the word', async ({
     liveConsole: { app },
   }) => {
@@ -176,6 +196,18 @@ test.describe('with one pending message', () => {
     await clickSheetButton(app, 'Save');
     await grum.sendMessage('CON!');
     await expect(getMessageRow(app, 'CON!')).toContainText('Blocked word: con');
+  });
+
+  test('switching off pre-moderation publishes new messages and releases no pending one', async ({
+    liveConsole: { app },
+  }) => {
+    await clickButton(app, 'Chat settings');
+    await clickSheetButton(app, 'Chat controls');
+    const holdSwitch = app.getByRole('switch', { name: 'Hold every message' });
+    await holdSwitch.click();
+    await expect(holdSwitch).not.toBeChecked();
+    await grum.sendMessage('Great save');
+    expect(await listTexts(grum, '/messages')).toEqual(['Great save']);
   });
 
   test('pausing chat tells readers why they cannot write', async ({
@@ -190,6 +222,30 @@ test.describe('with one pending message', () => {
     await expect(getButton(room, 'Send')).toBeDisabled();
     await expectAccessible(app);
   });
+});
+
+test('a bulk approval loads the next page while flagged messages fill the screen', async ({
+  server,
+  newsroom,
+  openApp,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  await insertMessages(server.db, event.id, 60, 'pending');
+  for (let index = 0; index < 20; index++) {
+    const reader = await createReader(server.url, event);
+    await reader.sendMessage(`Watch at https://streams.example/${index}`);
+  }
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event, 'Chat');
+  await expect(app.getByRole('article').first()).toBeVisible();
+  await clickButton(app, 'Select messages');
+  await clickButton(app, 'Unflagged');
+  await clickButton(app, 'Approve');
+  await expect(app.getByRole('tab', { name: 'Pending 50' })).toBeVisible();
+  await expect(async () => {
+    await clickButton(app, 'Unflagged');
+    await expect(app.getByText('30 selected')).toBeVisible({ timeout: 1000 });
+  }).toPass();
 });
 
 test('opening the chat clears the unread count in the events list', async ({

@@ -7,8 +7,9 @@ import { ChoiceChips } from '@/src/components/ui/chips';
 import { Field } from '@/src/components/ui/field';
 import { SwitchRow } from '@/src/components/ui/switch-row';
 import { useConsole } from '@/src/providers/console.provider';
-import { useNewsroom } from '@/src/providers/newsroom.provider';
+import { useMay, useNewsroom } from '@/src/providers/newsroom.provider';
 import { saveChatControls } from '@/src/service/chat.service';
+import { editEvent } from '@/src/service/event.service';
 import { useSheetAction } from './useSheetAction';
 
 interface ChatControl<Value> {
@@ -62,9 +63,36 @@ export function ControlSwitch({
   );
 }
 
+function PremoderationSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useNewsroom().session;
+  const { event, feed } = useConsole();
+  const { errorBanner, runAction } = useSheetAction();
+
+  async function saveMode(isPremoderated: boolean): Promise<void> {
+    const savedEvent = await editEvent(api, event.id, {
+      moderationMode: isPremoderated ? 'pre' : 'post',
+    });
+    feed.apply([{ type: 'event.updated', ...asChange(savedEvent) }]);
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label={t('chat.controls.holdAll')}
+        hint={t('chat.controls.holdAllHint')}
+        value={event.moderationMode === 'pre'}
+        onChange={value => runAction(() => saveMode(value))}
+      />
+      {errorBanner}
+    </>
+  );
+}
+
 export function ChatControlFields(): ReactNode {
   const { t } = useTranslation();
   const { event } = useConsole();
+  const mayManage = useMay('events.manage');
   const slowMode = useChatControl('slowModeSec');
   const slowModeOptions = [
     ...new Set([...SLOW_MODE_SECONDS, slowMode.value]),
@@ -90,9 +118,10 @@ export function ChatControlFields(): ReactNode {
         />
       </Field>
       {slowMode.errorBanner}
+      {mayManage && <PremoderationSwitch />}
       <ControlSwitch name="holdFlagged" />
       <ControlSwitch name="holdNewReaders" />
-      {event.moderationMode === 'pre' && (
+      {!mayManage && event.moderationMode === 'pre' && (
         <Banner message={t('chat.controls.premoderated')} isInset />
       )}
     </>

@@ -17,7 +17,7 @@ import { useObserved } from '@/src/store/useObserved';
 import type { PaneProps } from '@/src/types/console.type';
 import { ChatSettings, type SettingsSheet } from './chat-settings.component';
 import { ChatToolbar, SearchToolbar } from './chat-toolbar.component';
-import type { MessageCommand } from './message-commands';
+import type { DecisionCommand, MessageCommand } from './message-commands';
 import { MessageList } from './message-list.component';
 import { MessageSheet, TimeoutMenu } from './message-sheet.component';
 import { ReplyComposer } from './reply-composer.component';
@@ -103,6 +103,15 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
     [moderation],
   );
 
+  /** Loads the next page afterwards, because a selection covers only loaded rows. */
+  async function decideSelection(
+    action: DecisionCommand,
+    messages: ChatMessage[],
+  ): Promise<void> {
+    await moderation.decideMessages(action, messages);
+    await queue.loadMore();
+  }
+
   const selectButton = (
     <IconButton
       icon="check-square-o"
@@ -146,7 +155,7 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
           selectedIds={selectedIds}
           onSelect={setSelectedIds}
           onDecide={(action, messages) =>
-            moderation.decideMessages(action, messages).catch(showFailure)
+            decideSelection(action, messages).catch(showFailure)
           }
         />
       )}

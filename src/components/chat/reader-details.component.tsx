@@ -87,12 +87,6 @@ export function ReaderDetails({
       {record.bans.map(ban => (
         <BanRow key={ban.id} ban={ban} />
       ))}
-      <View className="gap-1">
-        <Text variant="secondary" className="px-1">
-          {t('chat.reader.banHint')}
-        </Text>
-        <ControlSwitch name="holdNewReaders" />
-      </View>
       <Text role="heading" aria-level={3} variant="title">
         {t('chat.reader.history')}
       </Text>
@@ -103,6 +97,12 @@ export function ReaderDetails({
           <MessageSummary key={message.id} message={message} />
         )}
       />
+      <View className="gap-1 border-t border-line pt-4">
+        <Text variant="secondary" className="px-1">
+          {t('chat.reader.banHint')}
+        </Text>
+        <ControlSwitch name="holdNewReaders" />
+      </View>
     </>
   );
 }
