@@ -43,6 +43,7 @@ export function EarningsPage({ navigation }: PageProps<'Earnings'>): ReactNode {
       <ConnectionLine socket={socket} />
       <PagedList
         list={list}
+        tabIndex={0}
         ListHeaderComponent={
           <>
             <EarningsSummary earnings={earnings} />
@@ -50,7 +51,7 @@ export function EarningsPage({ navigation }: PageProps<'Earnings'>): ReactNode {
           </>
         }
         empty={
-          <ScrollView contentContainerClassName="grow">
+          <ScrollView tabIndex={0} contentContainerClassName="grow">
             <EarningsSummary earnings={earnings} />
             <EmptyState
               icon="money"

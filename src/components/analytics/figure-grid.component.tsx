@@ -25,7 +25,7 @@ function Figure({ snapshot, name }: FigureProps): ReactNode {
       accessible
       role="group"
       aria-label={t('analytics.figure', { label, value })}
-      className="flex-1 gap-0.5 px-4 py-3"
+      className="flex-1 justify-between gap-0.5 px-4 py-3"
     >
       <Text variant="secondary">{label}</Text>
       {name === 'liveViewers' ? (

@@ -40,9 +40,8 @@ export function StreamToolbar({
             ))}
           </TopTabs>
         </View>
-        <View className="justify-center border-b border-line pr-1.5">
+        <View className="justify-center border-b border-line">
           <IconButton
-            variant="ghost"
             icon="link"
             label={t('social.link.title')}
             onPress={onAddLink}
