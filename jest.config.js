@@ -29,5 +29,6 @@ module.exports = {
     `node_modules/(?!${TRANSPILED_PREFIXES.join('|')})`,
   ],
   clearMocks: true,
+  maxWorkers: 1,
   testTimeout: 120_000,
 };
