@@ -76,27 +76,47 @@ test('the outbox sends while another screen is open', async ({
   ).toBeVisible();
 });
 
-test('a queued post is scrolled into view below many pinned posts', async ({
+test('a new post is in view at the top of a long timeline', async ({
   newsroom,
-  liveConsole: { app, event },
+  openApp,
 }) => {
-  for (let index = 0; index < 8; index++)
+  const event = await newsroom.createLiveEvent();
+  for (let index = 0; index < 12; index++)
+    await newsroom.createPost(event, { body: `Fact ${index}` });
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event);
+  await expect(getPost(app, 'Fact 11')).toBeInViewport();
+  await publishText(app, 'From the tunnel');
+  await expect(getPost(app, 'From the tunnel')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a new post is scrolled into view below many pinned posts', async ({
+  newsroom,
+  openApp,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  for (let index = 0; index < 12; index++)
     await newsroom.createPost(event, { body: `Fact ${index}`, pinned: true });
-  await expect(getPost(app, 'Fact 7')).toBeVisible();
-  await flipSwitches(app, { airplane: true });
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event);
+  await expect(getPost(app, 'Fact 11')).toBeInViewport();
   await publishText(app, 'From the tunnel');
   await expect(getPost(app, 'From the tunnel')).toBeInViewport({ ratio: 0.9 });
 });
 
 test("a colleague's post appears on screen after the scroll below pinned posts", async ({
   newsroom,
-  liveConsole: { app, event },
+  openApp,
 }) => {
+  const event = await newsroom.createLiveEvent();
   for (let index = 0; index < 12; index++)
     await newsroom.createPost(event, {
       body: `Fact ${index}`,
       pinned: index > 8,
     });
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event);
+  await expect(getPost(app, 'Fact 11')).toBeInViewport();
   await publishText(app, 'From the tunnel');
   await expect(getPost(app, 'From the tunnel')).not.toContainText(
     /Queued|Sending/,
