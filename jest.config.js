@@ -30,5 +30,7 @@ module.exports = {
   ],
   clearMocks: true,
   maxWorkers: 1,
+  // The app's throttle timers outlive the last test by up to a second.
+  openHandlesTimeout: 5_000,
   testTimeout: 120_000,
 };
