@@ -44,6 +44,13 @@ async function hideReaderMessages(
   transaction: EventTransaction,
   ban: Ban,
 ): Promise<void> {
+  const { db, event, now } = transaction;
+  // The lock makes a concurrent `liftBan` wait, so that it also restores the messages that are hidden here.
+  const activeBan = await db.queryOptional(
+    'SELECT FROM bans WHERE id = $1 AND is_ban_active(bans, $2, $3) FOR SHARE',
+    [ban.id, event.id, now],
+  );
+  if (!activeBan) return;
   const messageIds = await selectMessageIds(
     transaction,
     `reader_id = $2 AND state IN ('pending', 'live')`,

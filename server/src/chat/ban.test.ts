@@ -2,6 +2,7 @@ import { MINUTE } from '@pressrow/contract/time';
 import { expect } from 'vitest';
 import { connectReader } from '../../../test/helpers/chat';
 import { test } from '../../../test/helpers/chat-fixtures';
+import { waitUntil } from '../../../test/helpers/wait-until';
 
 test('a banned reader gets the usual receipt, and nothing is stored', async ({
   chat,
@@ -105,4 +106,31 @@ test('a reader’s record counts their messages and bans', async ({ chat }) => {
     banCount: 1,
     bans: [ban],
   });
+});
+
+test('an all-events ban that is lifted while it is being applied leaves nothing hidden', async ({
+  server,
+  newsroom,
+  chat,
+}) => {
+  const otherEvent = await newsroom.createLiveEvent({ moderationMode: 'post' });
+  await connectReader(server.url, otherEvent, chat.reader).sendMessage('Hello');
+  let banRequest;
+  await server.db.runTransaction(async db => {
+    // Holding this lock stops the ban before it reaches `otherEvent`.
+    await db.execute('SELECT FROM events WHERE id = $1 FOR NO KEY UPDATE', [
+      otherEvent.id,
+    ]);
+    banRequest = chat.banReader({ allEvents: true });
+    const ban = await waitUntil(() =>
+      db.queryOptional('SELECT id FROM bans WHERE reader_id = $1', [
+        chat.reader.id,
+      ]),
+    );
+    await chat.owner.delete(`/bans/${ban.id}`);
+  });
+  await banRequest;
+  expect(
+    (await chat.owner.get(`/events/${otherEvent.id}/messages`)).body.items,
+  ).toMatchObject([{ state: 'live' }]);
 });

@@ -55,6 +55,26 @@ describe('a correction', () => {
     ]);
   });
 
+  test('keeps the correction within its length limit', async ({
+    newsroom,
+    feed,
+    match,
+    autoEvent,
+    listPublicPosts,
+  }) => {
+    await feed.putIncident(match, 'goal');
+    const [post] = await listPublicPosts(autoEvent);
+    await newsroom.owner.patch(`/posts/${post!.id}`, {
+      version: 1,
+      body: 'What a strike',
+      correction: 'x'.repeat(500),
+    });
+    await feed.putIncident(match, 'goal', { text: CORRECTED_TEXT });
+    expect(await listPublicPosts(autoEvent)).toMatchObject([
+      { correction: CORRECTED_TEXT },
+    ]);
+  });
+
   test('applies after the match is unlinked', async ({
     newsroom,
     feed,

@@ -1,5 +1,7 @@
 import type { ReaderLanguage } from '@pressrow/contract/event.type';
+import { TEXT_LIMITS } from '@pressrow/contract/limits';
 import type { Post, PostEdit } from '@pressrow/contract/post.type';
+import { countCharacters } from '@pressrow/contract/text';
 import type { AppContext } from '../context.type';
 import type { EventTransaction } from '../live/live.type';
 import { getPost } from '../posts/post.queries';
@@ -24,8 +26,12 @@ function getWithdrawalNotice(languageTag: string): string {
   );
 }
 
+/** When both do not fit the limit, `text` replaces the earlier correction, which stays in the post's revisions. */
 function appendCorrection({ correction }: Post, text: string): string {
-  return correction ? `${correction}\n${text}` : text;
+  const combinedText = correction ? `${correction}\n${text}` : text;
+  return countCharacters(combinedText) > TEXT_LIMITS.correction
+    ? text
+    : combinedText;
 }
 
 /** A body that a member has rewritten is kept, and `nextText` is shown beneath it as a correction. */
