@@ -8,7 +8,7 @@ import { EventRow } from '@/src/components/events/event-row.component';
 import { OutboxBanner } from '@/src/components/outbox/outbox-banner.component';
 import { FloatingButton } from '@/src/components/ui/button';
 import { ConnectionLine } from '@/src/components/ui/connection-line';
-import { PagedList } from '@/src/components/ui/paged-list';
+import { getTopAnchoredKey, PagedList } from '@/src/components/ui/paged-list';
 import { Screen } from '@/src/components/ui/screen';
 import { TopTab, TopTabs } from '@/src/components/ui/top-tabs';
 import { useMay, useNewsroom } from '@/src/providers/newsroom.provider';
@@ -64,6 +64,7 @@ export function EventsPage(): ReactNode {
       <PagedList
         key={selectedStatus}
         list={list}
+        keyExtractor={getTopAnchoredKey}
         contentContainerStyle={LIST_PADDING}
         empty={
           <EmptyEvents

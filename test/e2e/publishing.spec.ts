@@ -158,3 +158,36 @@ test('scrolling loads older posts', async ({ server, newsroom, openApp }) => {
     });
   }).toPass();
 });
+
+test('a timeline at the top shows the newest of a burst of posts', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  for (let index = 1; index <= 20; index++)
+    await newsroom.createPost(event, { body: `Result ${index}` });
+  await expect(getPost(app, 'Result 20')).toBeInViewport({ ratio: 1 });
+});
+
+test('a timeline that is scrolled down holds still when a post arrives', async ({
+  server,
+  newsroom,
+  openApp,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  await insertPosts(server.db, event.id, 20);
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event);
+  await getPost(app, 'Update 20').hover();
+  await app.mouse.wheel(0, 550);
+  await expect(getPost(app, 'Update 17')).not.toBeInViewport();
+  // FlashList picks its anchor row shortly after scrolling ends.
+  await app.waitForTimeout(1000);
+  const expectedBox = await getPost(app, 'Update 13').boundingBox();
+  await newsroom.createPost(event, { body: 'Just in' });
+  // Changes arrive in order, so the new title shows that the post has arrived.
+  await newsroom.owner.patch(`/events/${event.id}`, { title: 'Renamed' });
+  await expect(app.getByRole('heading', { name: 'Renamed' })).toBeVisible();
+  await expect
+    .poll(() => getPost(app, 'Update 13').boundingBox())
+    .toEqual(expectedBox);
+});

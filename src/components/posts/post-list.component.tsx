@@ -6,7 +6,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { PagedList } from '@/src/components/ui/paged-list';
+import { getTopAnchoredKey, PagedList } from '@/src/components/ui/paged-list';
 import type { TimelineRow } from '@/src/libs/timeline-rows';
 import { useConsole } from '@/src/providers/console.provider';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
@@ -57,7 +57,11 @@ export function PostList(props: PostListProps): ReactNode {
     (props.list.items?.find(row => row.id === menuRow.id) ?? menuRow);
   return (
     <>
-      <PagedList {...props} renderItem={renderRow} />
+      <PagedList
+        {...props}
+        keyExtractor={getTopAnchoredKey}
+        renderItem={renderRow}
+      />
       <PostMenu
         row={currentMenuRow}
         event={event}

@@ -32,7 +32,18 @@ const FOLLOW_AT_TOP = { autoscrollToTopThreshold: 24 };
 /** An iPhone's keyboard has no key that hides it, and a tap on a row does not. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
-const idOf = ({ id }: { id: string }): string => id;
+/**
+ * A `keyExtractor` for a list whose new rows must push in while its first row is visible. FlashList keeps the first
+ * visible key in position, so index 0 gets a constant key.
+ */
+export function getTopAnchoredKey(
+  { id }: { id: string },
+  index: number,
+): string {
+  return index === 0 ? 'first-row' : id;
+}
+
+const getItemId = ({ id }: { id: string }): string => id;
 
 /** A list with paging, pull to refresh, and its loading, empty, error and offline states. */
 export function PagedList<Item extends { id: string }>({
@@ -66,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
       ) : (
         <FlashList
           data={items}
-          keyExtractor={idOf}
+          keyExtractor={getItemId}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           maintainVisibleContentPosition={FOLLOW_AT_TOP}
