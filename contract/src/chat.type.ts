@@ -17,7 +17,7 @@ export const MESSAGE_ACTIONS = [
 ] as const;
 
 export type ListedState = (typeof LISTED_STATES)[number];
-export type MessageKind = (typeof MESSAGE_KINDS)[number];
+type MessageKind = (typeof MESSAGE_KINDS)[number];
 export type MessageAction = (typeof MESSAGE_ACTIONS)[number];
 
 export interface QuotedMessage {

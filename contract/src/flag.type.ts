@@ -6,7 +6,7 @@ export const FLAG_RULES = [
   'repeat',
   'reported',
 ] as const;
-export type FlagRule = (typeof FLAG_RULES)[number];
+type FlagRule = (typeof FLAG_RULES)[number];
 
 export interface FlagReason {
   rule: FlagRule;

@@ -6,11 +6,10 @@ import type { SportsPostFields } from './sports.type';
 
 export const CROSS_POST_NETWORKS = ['twitter', 'facebook'] as const;
 export type CrossPostNetwork = (typeof CROSS_POST_NETWORKS)[number];
-export type CrossPostChoice = Record<CrossPostNetwork, boolean>;
+type CrossPostChoice = Record<CrossPostNetwork, boolean>;
 
 /** How a post came to be. */
-export type PostOrigin =
-  'written' | 'curated' | 'auto-post' | 'incident' | 'message';
+type PostOrigin = 'written' | 'curated' | 'auto-post' | 'incident' | 'message';
 
 export interface Post
   extends ChatPostFields, SocialPostFields, SportsPostFields {

@@ -1,4 +1,4 @@
-export interface DeviceDetails {
+interface DeviceDetails {
   appVersion: string;
   system: string;
   model: string;

@@ -1,9 +1,9 @@
-export interface TextRun {
+interface TextRun {
   text: string;
   isLink: boolean;
 }
 
-export function escapeRegExp(text: string): string {
+function escapeRegExp(text: string): string {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
 

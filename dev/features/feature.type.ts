@@ -3,12 +3,12 @@ import type { startServer } from '../../server/src/app';
 import type { SampleNewsroom } from '../sample/newsroom';
 
 /** Where a feature's stand-ins answer. All features share it, so each takes a path of its own. */
-export interface StandInHost {
+interface StandInHost {
   routes: Router;
   url: string;
 }
 
-export interface ServerAdditions {
+interface ServerAdditions {
   /** Settings, by their names in the environment. */
   env?: Record<string, string>;
   options?: Partial<Parameters<typeof startServer>[0]>;

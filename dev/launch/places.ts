@@ -5,7 +5,7 @@ import { SetupError } from './setup-error';
 
 export const PROJECT = path.resolve(import.meta.dirname, '../..');
 
-export interface Place {
+interface Place {
   host: string;
   port: number;
   url: string;

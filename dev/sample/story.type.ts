@@ -6,7 +6,7 @@ export interface StoryPhoto extends MediaWords {
   svg: string;
 }
 
-export interface StoryPost extends Omit<NewPost, 'clientId' | 'media'> {
+interface StoryPost extends Omit<NewPost, 'clientId' | 'media'> {
   /** Since the event started. */
   minute: number;
   by: 'owner' | 'editor';

@@ -1,4 +1,4 @@
-export interface AppLink {
+interface AppLink {
   /** `pressrow://events/42?tab=chat` has the subject `events` and the id `42`. */
   subject: string;
   id?: string;

@@ -5,7 +5,7 @@ interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
 }
 
-export interface Observable<Value> extends Observed<Value> {
+interface Observable<Value> extends Observed<Value> {
   set(value: Value): void;
 }
 

@@ -4,7 +4,7 @@ import { send, type HttpRequest } from './http.service';
 
 export type Tokens = Pick<SignIn, 'accessToken' | 'refreshToken'>;
 
-export interface TokenKeeper {
+interface TokenKeeper {
   /** Null once the user is signed out. */
   current(): Tokens | null;
   replace(tokens: Tokens): Promise<void>;

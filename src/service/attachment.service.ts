@@ -6,7 +6,7 @@ import type { Session } from './session.service';
 import { readJson } from './storage.service';
 
 /** An attachment's upload state, stored on the device so that the upload resumes after a restart. */
-export interface UploadRecord {
+interface UploadRecord {
   /** The resized or compressed file in `device.files`. */
   fileName: string;
   bytes: number;

@@ -11,7 +11,7 @@ import {
 } from './session.service';
 import { readJson } from './storage.service';
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }

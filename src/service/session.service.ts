@@ -18,7 +18,7 @@ export interface Account {
   orgId: string | null;
 }
 
-export interface SessionOwner {
+interface SessionOwner {
   serverUrl: string;
   userId: string;
 }

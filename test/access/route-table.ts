@@ -6,7 +6,7 @@ import { SOCIAL_LINK, type Resources } from './resources';
  * A role means members with that role or a higher one, and `user` anyone who is signed in. `link` needs a signed URL,
  * and `credentials` a password, code or token in the body.
  */
-export type AccessLevel =
+type AccessLevel =
   | Role
   | 'user'
   | 'staff'

@@ -12,8 +12,6 @@ import {
   type HttpClient,
 } from './http-client';
 
-export type TestReader = Awaited<ReturnType<typeof createReader>>;
-
 /** Returns `reader` with a client for the public routes of `event` on `serverUrl`. */
 export function connectReader(
   serverUrl: string,

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { listen } from '../../dev/listen';
 
-export type Fault =
+type Fault =
   | 'none'
   | 'drop-request'
   | 'drop-response'
@@ -9,7 +9,7 @@ export type Fault =
   | 'captive-portal'
   | 'hang';
 
-export interface ProxiedRequest {
+interface ProxiedRequest {
   method: string;
   path: string;
   body: string;

@@ -6,7 +6,7 @@ import type {
 } from '../../src/types/device.type';
 
 /** What survives a restart of the app. */
-export function createDisk() {
+function createDisk() {
   return {
     keychain: new Map<string, string>(),
     storage: new Map<string, string>(),

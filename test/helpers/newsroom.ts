@@ -23,7 +23,6 @@ const DEFAULT_NAMES = {
 };
 
 export type Newsroom = Awaited<ReturnType<typeof createNewsroom>>;
-export type TestMember = Awaited<ReturnType<typeof acceptInvite>>;
 
 export function generateEmail() {
   return `${randomUUID().slice(0, 8)}@gazette.test`;

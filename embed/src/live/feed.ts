@@ -9,7 +9,7 @@ import { reconnectDelay, SECOND } from '@pressrow/contract/time';
 
 export type Signal = 'fine' | 'lost' | 'gone';
 
-export interface FeedListener {
+interface FeedListener {
   /** In stamp order, with none missed since the last `reset`. */
   changes?(changes: PublicChange[]): void;
   /** A first page has arrived, so whatever was loaded before it may be stale. */

@@ -12,7 +12,7 @@ import {
 import { isNotFound, type Feed, type Signal } from './feed';
 
 /** The part of the page that a liveblog is drawn in. */
-export interface Viewport {
+interface Viewport {
   draw(edition: Edition | undefined, signal: Signal): void;
   isAtTop(): boolean;
   scrollTo(postId?: string): void;

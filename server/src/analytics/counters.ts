@@ -1,7 +1,7 @@
 import type { Queryable } from '../platform/database';
 import { getBucketStart } from './time-buckets';
 
-export interface CounterIncrements {
+interface CounterIncrements {
   chatMessages?: number;
   newReaders?: number;
 }

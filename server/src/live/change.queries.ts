@@ -22,7 +22,7 @@ interface ChangedRow {
 }
 
 /** The rows of one event that changed after a stamp, oldest first, from one snapshot. */
-export interface ChangeBatch {
+interface ChangeBatch {
   /** The last row's stamp while `more` is true, and otherwise the event's latest stamp. */
   stamp: number;
   more: boolean;

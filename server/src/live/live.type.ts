@@ -61,7 +61,7 @@ export interface ConsoleConnection {
   closeSocket(httpStatus: number): void;
 }
 
-export interface SocketRequestHandler {
+interface SocketRequestHandler {
   permission: Permission;
   /** `data` is unvalidated. The result is sent as the answer's `data`. */
   handleRequest(connection: ConsoleConnection, data: unknown): unknown;

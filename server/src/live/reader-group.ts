@@ -17,7 +17,7 @@ interface Reader {
 }
 
 /** The open streams of one event in this process. */
-export interface ReaderGroup {
+interface ReaderGroup {
   countReaders(): number;
   /** Subscribes `socket`. Changes are kept for it until the returned function is called with its replay. */
   addReader(socket: Socket): (replay: Replay) => void;

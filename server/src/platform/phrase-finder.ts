@@ -9,7 +9,7 @@ interface PhraseOccurrence {
 }
 
 /** Returns every occurrence in `tokens` (from `splitTokens`), including overlapping ones, ordered by `startIndex`. */
-export type PhraseFinder = (tokens: readonly string[]) => PhraseOccurrence[];
+type PhraseFinder = (tokens: readonly string[]) => PhraseOccurrence[];
 
 interface TrieNode {
   phrases: Set<string>;

@@ -2,7 +2,7 @@ import { createPhraseFinder } from './phrase-finder';
 import { foldText, tokenizeText, type TokenizedText } from './text-tokens';
 
 /** Returns the phrases that occur in `text` as whole words, ignoring case: each once, as listed and in list order. */
-export type WordMatcher = (text: string) => string[];
+type WordMatcher = (text: string) => string[];
 export type TokenMatcher = (text: TokenizedText) => string[];
 
 /** A `#hashtag`, or an `@name` that is not part of an e-mail address. A name may contain dots. */

@@ -16,7 +16,7 @@ interface UploadListener {
 /** Whole percentages by attachment id. */
 export type UploadProgress = Readonly<Record<string, number>>;
 
-export interface UploadManager {
+interface UploadManager {
   progress: Observed<UploadProgress>;
   mediaIds: MediaIds;
   /** Returns true when all attachments of `entry` are uploaded. Otherwise it starts the next one, if none is running. */

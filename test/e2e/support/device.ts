@@ -6,7 +6,6 @@ import {
 } from '../../../dev/preview/addresses';
 import type { Switches } from '../../../dev/preview/device/switches';
 
-export const SMALL_PHONE = { width: 320, height: 568 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1080, height: 810 };
 export const DESKTOP = { width: 1280, height: 900 };
