@@ -78,7 +78,10 @@ export class Channel {
   ): Promise<Entry> {
     if (performance.now() - this.confirmedAt > MAX_UNCONFIRMED_MS)
       await this.refresh();
-    return this.cache.forceFetch(key, { context: loadEntry }) as Promise<Entry>;
+    const entry =
+      this.cache.get(key) ??
+      (await this.cache.forceFetch(key, { context: loadEntry }));
+    return entry as Entry;
   }
 
   handleWrite(isBatched: boolean): void {

@@ -38,8 +38,15 @@ export function hashCode(code: string): Buffer {
   return hashToken(code.toUpperCase().replace(/^CODE:|[^A-Z0-9]/g, ''));
 }
 
+/** Every chat message verifies a signature, so each key is derived only once. */
+const derivedKeys = new Map<string, Buffer>();
+
 function deriveKey(secret: string, purpose: 'encrypt' | 'sign'): Buffer {
-  return createHmac('sha256', secret).update(purpose).digest();
+  const key =
+    derivedKeys.get(purpose + secret) ??
+    createHmac('sha256', secret).update(purpose).digest();
+  derivedKeys.set(purpose + secret, key);
+  return key;
 }
 
 export function encryptText(secret: string, plaintext: string): string {
