@@ -57,7 +57,7 @@ const MATCH_MESSAGES: SampleMessage[] = [
     text: 'Sato has covered every blade of grass.',
     isComment: true,
   },
-  { name: 'Dougie', text: 'The referee is a fucking idiot' },
+  { name: 'Dougie', text: 'The referee is a complete idiot' },
   { name: 'Kwame', text: 'Will the last ferry wait if it goes to penalties?' },
 ];
 

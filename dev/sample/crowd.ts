@@ -28,7 +28,7 @@ const ENDINGS = [
 const PROBLEM_TEXTS = [
   'Free HD stream at https://matchstreams.example/live',
   'Check out my channel for all the goals, please subscribe',
-  'The referee is a fucking idiot',
+  'The referee is a complete idiot',
 ];
 const PROBLEM_PERCENT = 6;
 

@@ -16,7 +16,7 @@ import { keep, keptPath, removeKept } from './kept-files';
 import { keychain } from './keychain';
 import { links } from './links';
 import { fromGallery, recordVideo } from './media-pickers';
-import { notify } from './notifications';
+import { clearNotifications, notify } from './notifications';
 import { permissions } from './permissions';
 import { compressVideo, resizePhoto } from './shrink-media';
 import { storage } from './storage';
@@ -48,6 +48,7 @@ export const nativeDevice: Device = {
     read: () => Clipboard.getString(),
   },
   notify,
+  clearNotifications,
   details: () => ({
     appVersion: `${getVersion()} (${getBuildNumber()})`,
     system: `${getSystemName()} ${getSystemVersion()}`,

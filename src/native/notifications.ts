@@ -35,6 +35,10 @@ export async function notify({
   });
 }
 
+export function clearNotifications(): Promise<void> {
+  return notifee.cancelDisplayedNotifications();
+}
+
 /** Notifee reads a title and a body as HTML on Android. */
 function asText(words: string): string {
   return Platform.OS === 'android'

@@ -72,5 +72,11 @@ export function NotificationsProvider({
     });
   }, [session, socket, navigation]);
 
+  // Notifications contain event titles, so they must not outlive a sign-out or a change of organisation.
+  useEffect(
+    () => () => void session.device.clearNotifications().catch(showFailure),
+    [session],
+  );
+
   return children;
 }

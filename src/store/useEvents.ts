@@ -164,7 +164,11 @@ export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
       set({ tab: created.status });
     },
     edit: (eventId, edit) => events.editEvent(api(), eventId, edit).then(take),
-    step: (eventId, step) => events.stepEvent(api(), eventId, step).then(take),
+    async step(eventId, step) {
+      const updatedEvent = await events.stepEvent(api(), eventId, step);
+      take(updatedEvent);
+      set({ tab: updatedEvent.status });
+    },
     remove: eventId => events.deleteEvent(api(), eventId).then(take),
     async purge(eventId) {
       await events.purgeEvent(api(), eventId);

@@ -149,6 +149,7 @@ export interface Device {
   };
   clipboard: { copy(text: string): Promise<void>; read(): Promise<string> };
   notify(notification: LocalNotification): Promise<void>;
+  clearNotifications(): Promise<void>;
   details(): { appVersion: string; system: string; model: string };
   Camera: ComponentType<CameraProps>;
   /** Plays at once, with controls. */

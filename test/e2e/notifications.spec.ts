@@ -3,9 +3,12 @@ import { createReader } from '../helpers/chat';
 import { createHttpClient, requireSuccess } from '../helpers/http-client';
 import { waitUntil } from '../helpers/wait-until';
 import {
+  clickButton,
+  clickSheetButton,
   expect,
   expectEventsScreen,
   flipSwitches,
+  getField,
   notificationsOn,
   openConsole,
   signIn,
@@ -105,4 +108,24 @@ test('with Pending chat off, only a queued incident causes a notification', asyn
     .filter({ hasText: '1 incident is waiting for approval' })
     .waitFor();
   expect(await notificationsOn(app).count()).toBe(1);
+});
+
+test('signing out clears notifications', async ({
+  server,
+  newsroom,
+  openSignedOut,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  const app = await openSignedOut();
+  await signInAndWaitForPresence(app, newsroom.owner);
+  await app.getByRole('tab', { name: 'Settings' }).click();
+  await clickButton(app, 'Sign out');
+  await sendChatMessage(server.url, event);
+  await expect(notificationsOn(app)).toHaveCount(1);
+
+  await clickSheetButton(app, 'Sign out');
+
+  await expect(getField(app, 'E-mail')).toBeVisible();
+  // The short timeout stops the banner's own expiry from passing the test.
+  await expect(notificationsOn(app)).toHaveCount(0, { timeout: 2000 });
 });

@@ -94,6 +94,7 @@ export function createMemoryDevice(serverUrl: string, disk = createDisk()) {
     links: { open: async () => {}, subscribe: links.subscribe },
     clipboard: { copy: async () => {}, read: async () => '' },
     notify: async () => {},
+    clearNotifications: async () => {},
     details: () => ({ appVersion: '1.0.0', system: 'Test', model: 'Memory' }),
     Camera: () => null,
     Video: () => null,

@@ -5,7 +5,7 @@ import { DatePicker } from './date-picker';
 import { openDisk } from './disk';
 import { files } from './files';
 import { links } from './links';
-import { notify } from './notifications';
+import { clearNotifications, notify } from './notifications';
 import { permissions } from './permissions';
 import { resizePhoto } from './photos';
 import { pickers } from './pickers';
@@ -33,6 +33,7 @@ export function browserDevice(defaultServerUrl: string): Device {
       read: () => navigator.clipboard.readText(),
     },
     notify,
+    clearNotifications,
     details: () => ({
       appVersion: version,
       system: 'Browser',

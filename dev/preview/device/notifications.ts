@@ -36,3 +36,8 @@ export async function notify({
   document.body.append(tray);
   setTimeout(() => banner.remove(), SHOWN_FOR_MS);
 }
+
+export async function clearNotifications(): Promise<void> {
+  tray.replaceChildren();
+  shown.clear();
+}
