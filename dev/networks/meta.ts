@@ -31,16 +31,14 @@ function sendGraphError(
   code: number,
   subcode?: number,
 ): void {
-  response
-    .status(400)
-    .json({
-      error: {
-        message: `(#${code})`,
-        type: 'OAuthException',
-        code,
-        error_subcode: subcode,
-      },
-    });
+  response.status(400).json({
+    error: {
+      message: `(#${code})`,
+      type: 'OAuthException',
+      code,
+      error_subcode: subcode,
+    },
+  });
 }
 
 function getTokenNetwork(request: Request): ConnectionNetwork {

@@ -1,8 +1,4 @@
-import type {
-  IncomingMessage,
-  RequestListener,
-  ServerResponse,
-} from 'node:http';
+import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Request, Response, Router } from 'express';
 import { sendError } from './error-response';
 import type { Logger } from './logger';
