@@ -1,9 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { tsconfigPaths: true },
   test: {
-    // Jest takes the app's .test.tsx files, and Playwright the .spec.ts ones.
+    // Jest runs test/native, and Playwright the .spec.ts files.
+    exclude: [...defaultExclude, 'test/native/**'],
     include: ['{contract,server,embed,src,test,dev,bench}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
