@@ -31,6 +31,7 @@ CREATE TABLE feed_incidents (
   -- An `IncidentContent`. NULL when the withdrawal arrived before the incident.
   content jsonb,
   is_withdrawn boolean NOT NULL DEFAULT false,
+  arrival_order bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (match_id, external_id)
 );
 

@@ -12,6 +12,7 @@ import {
 import type { AppContext } from '../context.type';
 import { RuleViolationError } from '../platform/http-error';
 import { parseInput } from '../platform/validation';
+import { backfillIncidents } from '../sports/incident-backfill.service';
 import {
   createEventChangeSource,
   registerEventListUpdates,
@@ -53,11 +54,9 @@ export function registerEvents(context: AppContext): void {
 
   api.post('/orgs/:orgId/events', async (request, response) => {
     const actor = await authorizeOrg(context, request, 'events.manage');
-    const eventId = await createEvent(
-      context,
-      actor,
-      parseInput(newEventSchema, request.body),
-    );
+    const newEvent = parseInput(newEventSchema, request.body);
+    const eventId = await createEvent(context, actor, newEvent);
+    if (newEvent.matchId) await backfillIncidents(context, eventId);
     response
       .status(201)
       .json(await getEventForUser(context, { ...actor, eventId }));
@@ -70,11 +69,10 @@ export function registerEvents(context: AppContext): void {
 
   api.patch('/events/:id', async (request, response) => {
     const actor = await authorizeEvent(context, request, 'events.manage');
-    await editEvent(
-      context,
-      actor.eventId,
-      parseInput(eventEditSchema, request.body),
-    );
+    const edit = parseInput(eventEditSchema, request.body);
+    await editEvent(context, actor.eventId, edit);
+    if (edit.matchId || edit.pbpMode)
+      await backfillIncidents(context, actor.eventId);
     response.json(await getEventForUser(context, actor));
   });
 
