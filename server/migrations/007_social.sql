@@ -112,8 +112,11 @@ CREATE TABLE social_images (
 
 CREATE TABLE cross_posts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
-  post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+  org_id uuid NOT NULL REFERENCES organisations,
+  -- NULL once the blog post is deleted, so that the pending deletion outlives a purge of the event.
+  event_id uuid REFERENCES events ON DELETE CASCADE,
+  -- Not a foreign key, for the same reason.
+  post_id uuid NOT NULL,
   network text NOT NULL CHECK (network IN ('twitter', 'facebook')),
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'sent', 'failed')),
   external_id text,
@@ -125,8 +128,7 @@ CREATE TABLE cross_posts (
   -- Identifies the run that holds the row until `due_at`.
   claim_id uuid,
   due_at timestamptz,
-  -- True once the blog post is deleted.
-  is_withdrawn boolean NOT NULL DEFAULT false,
+  is_withdrawn boolean NOT NULL GENERATED ALWAYS AS (event_id IS NULL) STORED,
   UNIQUE (post_id, network)
 );
 CREATE INDEX ON cross_posts (event_id);

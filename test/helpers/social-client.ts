@@ -50,6 +50,10 @@ export function createSocialClient(
         )
       ).posts.items,
     pasteLink: (url: string) => owner.post(`${path}/social-items`, { url }),
+    async purgeEvent() {
+      await requireSuccess(owner.delete(path));
+      await requireSuccess(owner.post(`${path}/purge`));
+    },
     /** Creates a rule and waits for the first read of its sources. */
     async createRule(input: Partial<SocialRuleInput>) {
       const rule = await requireSuccess(

@@ -44,13 +44,13 @@ export function createSocialPostExtension(
     }),
     toPublicFields: ({ item }) =>
       item ? { socialItem: toVisibleCard(item) } : {},
-    async handlePublish({ db, now }, post) {
+    async handlePublish({ db, event, now }, post) {
       for (const network of CROSS_POST_NETWORKS.filter(
         name => post.crossPost[name],
       )) {
         const { id } = await db.queryOne<{ id: string }>(
-          'INSERT INTO cross_posts (event_id, post_id, network, due_at) VALUES ($1, $2, $3, $4) RETURNING id',
-          [post.eventId, post.id, network, now],
+          'INSERT INTO cross_posts (org_id, event_id, post_id, network, due_at) VALUES ($1, $2, $3, $4, $5) RETURNING id',
+          [event.orgId, event.id, post.id, network, now],
         );
         await enqueueJob(db, CROSS_POST_JOB_NAME, id);
       }
@@ -59,7 +59,7 @@ export function createSocialPostExtension(
       const { db, now } = transaction;
       // An existing `due_at` may be a claim, which has to run out first.
       await db.execute(
-        'UPDATE cross_posts SET is_withdrawn = true, failure_count = 0, due_at = coalesce(due_at, $2) WHERE post_id = $1',
+        'UPDATE cross_posts SET event_id = NULL, failure_count = 0, due_at = coalesce(due_at, $2) WHERE post_id = $1',
         [id, now],
       );
       if (!socialItemId) return;

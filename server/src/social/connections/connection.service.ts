@@ -175,6 +175,11 @@ export async function confirmConnection(
        WHERE events.id = event_id AND org_id = $1 AND network = $2 AND error IS NOT NULL AND due_at IS NOT NULL`,
       [orgId, network, clock.now()],
     );
+    await db.execute(
+      `UPDATE cross_posts SET due_at = $3
+       WHERE org_id = $1 AND network = $2 AND due_at > $3 AND is_withdrawn AND failure_count > 0`,
+      [orgId, network, clock.now()],
+    );
     return db.queryOne<Connection>(
       `INSERT INTO connections (org_id, network, account_name, encrypted_account, consent_key) VALUES ($1, $2, $3, $4, $5)
        ON CONFLICT (org_id, network) DO UPDATE SET account_name = $3, encrypted_account = $4, consent_key = $5, status = 'ok'

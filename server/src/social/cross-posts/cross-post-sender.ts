@@ -21,13 +21,17 @@ export interface ClaimedCrossPost {
   id: string;
   claimId: string;
   orgId: string;
-  eventId: string;
+  /** Null once the blog post is deleted. */
+  eventId: string | null;
   postId: string;
   network: CrossPostNetwork;
   externalId: string | null;
   firstSentAt: Date | null;
   failureCount: number;
-  isWithdrawn: boolean;
+}
+
+export interface OutgoingCrossPost extends ClaimedCrossPost {
+  eventId: string;
 }
 
 /** Longer than the timeout of a create call, so that a claim never expires while that call is in progress. */
@@ -86,7 +90,7 @@ async function recordAttempt(
 
 export async function sendCrossPost(
   context: AppContext,
-  crossPost: ClaimedCrossPost,
+  crossPost: OutgoingCrossPost,
   account: NetworkAccount,
 ): Promise<PublishedPost> {
   const earlierPost = await findEarlierAttempt(context, crossPost, account);

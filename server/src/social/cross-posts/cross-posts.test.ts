@@ -1,5 +1,5 @@
 import { CROSS_POST_NETWORKS } from '@pressrow/contract/post.type';
-import { MINUTE } from '@pressrow/contract/time';
+import { HOUR, MINUTE } from '@pressrow/contract/time';
 import { expect } from 'vitest';
 import { uploadPhoto } from '../../../../test/helpers/media';
 import type { TestServer } from '../../../../test/helpers/server';
@@ -38,6 +38,16 @@ function waitForResults(social: SocialClient, server?: TestServer) {
     return (
       crossPostResults.every(result => result.status !== 'pending') &&
       crossPostResults
+    );
+  });
+}
+
+function waitForDeletionFailures(server: TestServer, failureCount: number) {
+  return waitUntil(async () => {
+    await server.runDueJobs();
+    return server.db.queryOptional(
+      'SELECT id FROM cross_posts WHERE is_withdrawn AND failure_count >= $1',
+      [failureCount],
     );
   });
 }
@@ -229,4 +239,92 @@ test('a post deleted during its create call is deleted from the network afterwar
   await newsroom.owner.delete(`/posts/${post.id}`);
   sendResponse();
   await expect.poll(() => networks.listPosts()).toEqual([]);
+});
+
+test.for(CROSS_POST_NETWORKS)(
+  'a pending deletion on %s outlives the purge of its event',
+  async (network, { publishPost, social, newsroom, networks, server }) => {
+    const post = await publishPost({ crossPost: { [network]: true } });
+    await waitForResults(social);
+    const restoreResponses = networks.overrideResponses(/^DELETE/, 503);
+    await newsroom.owner.delete(`/posts/${post.id}`);
+    await waitForDeletionFailures(server, 1);
+    await social.purgeEvent();
+    expect(networks.listPosts()).toHaveLength(1);
+
+    restoreResponses();
+    server.clock.advanceTime(MINUTE);
+    await server.runDueJobs();
+    await expect.poll(() => networks.listPosts()).toEqual([]);
+  },
+);
+
+test('a post deleted and purged during its create call is deleted from the network afterwards', async ({
+  publishPost,
+  social,
+  newsroom,
+  networks,
+  server,
+}) => {
+  const heldResponse = networks.holdNextResponse(CREATE_POST_REQUESTS.twitter);
+  const post = await publishPost({ crossPost: { twitter: true } });
+  const { sendResponse } = await heldResponse;
+  await newsroom.owner.delete(`/posts/${post.id}`);
+  await social.purgeEvent();
+  sendResponse();
+  server.clock.advanceTime(MINUTE);
+  await server.runDueJobs();
+  await expect.poll(() => networks.listPosts()).toEqual([]);
+});
+
+test('a deletion is retried throughout a long outage', async ({
+  publishPost,
+  social,
+  newsroom,
+  networks,
+  server,
+}) => {
+  const post = await publishPost({ crossPost: { twitter: true } });
+  await waitForResults(social);
+  const restoreResponses = networks.overrideResponses(/^DELETE/, 503);
+  await newsroom.owner.delete(`/posts/${post.id}`);
+  await waitForDeletionFailures(server, 1);
+  for (const failureCount of [2, 3, 4]) {
+    server.clock.advanceTime(HOUR);
+    await waitForDeletionFailures(server, failureCount);
+  }
+
+  restoreResponses();
+  server.clock.advanceTime(HOUR);
+  await server.runDueJobs();
+  await expect.poll(() => networks.listPosts()).toEqual([]);
+});
+
+test('a deletion that an expired connection blocked runs after reconnecting', async ({
+  publishPost,
+  social,
+  newsroom,
+  networks,
+  server,
+}) => {
+  const post = await publishPost({ crossPost: { twitter: true } });
+  await waitForResults(social);
+  networks.expireTokens('twitter');
+  await newsroom.owner.delete(`/posts/${post.id}`);
+  await waitForDeletionFailures(server, 1);
+
+  await connectNetwork(newsroom, 'twitter');
+  await server.runDueJobs();
+  await expect.poll(() => networks.listPosts()).toEqual([]);
+});
+
+test('a purge erases the records of cross-posts that were not deleted', async ({
+  publishPost,
+  social,
+  server,
+}) => {
+  await publishPost();
+  await waitForResults(social);
+  await social.purgeEvent();
+  expect(await server.db.queryRows('SELECT id FROM cross_posts')).toEqual([]);
 });
