@@ -25,7 +25,7 @@ export function EventsPage(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const { membership, socket } = useNewsroom();
   const mayManage = useMay('events.manage');
-  const { shelves, tab, chooseTab, reload } = useEvents();
+  const { lists, tab, chooseTab, reload } = useEvents();
   const selectedStatus = tab ?? 'live';
   const list = useEventList(selectedStatus);
   const [menuEvent, setMenuEvent] = useState<LiveEvent | null>(null);
@@ -33,7 +33,7 @@ export function EventsPage(): ReactNode {
   useFocusEffect(useCallback(() => void reload(), [reload]));
 
   const openNewEvent = (): void => navigation.navigate('EventForm');
-  const hasEvents = EVENT_STATUSES.some(status => shelves[status]?.count);
+  const hasEvents = EVENT_STATUSES.some(status => lists[status]?.count);
   const deletedEventsAction: IconAction = {
     icon: 'trash-o',
     label: t('events.deleted.title'),
@@ -44,7 +44,7 @@ export function EventsPage(): ReactNode {
       title={t('events.title')}
       subtitle={membership.orgName}
       action={
-        mayManage && shelves.deleted?.count ? deletedEventsAction : undefined
+        mayManage && lists.deleted?.count ? deletedEventsAction : undefined
       }
     >
       <TopTabs>
@@ -52,7 +52,7 @@ export function EventsPage(): ReactNode {
           <TopTab
             key={status}
             label={t(`events.status.${status}`)}
-            count={shelves[status]?.count}
+            count={lists[status]?.count}
             isQuiet
             isChosen={status === selectedStatus}
             onPress={() => chooseTab(status)}

@@ -43,10 +43,10 @@ export function NewsroomProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!socket) return;
-    const { recall, hear } = useEvents.getState();
-    void recall();
+    const { loadCache, applyChanges } = useEvents.getState();
+    void loadCache();
     const subscriptions = [
-      socket.listen(hear),
+      socket.listen(applyChanges),
       // The role may have changed while there was no socket to say so.
       socket.connection.subscribe(connection => {
         if (connection === 'ready') void session?.reloadAccount();

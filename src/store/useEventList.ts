@@ -6,7 +6,7 @@ import { useEvents } from './useEvents';
 export function useEventList(
   status: EventShelf,
 ): ListState<LiveEvent> & ListControls {
-  const { shelves, failure, reload, loadMore } = useEvents();
-  const { items = null, next = null } = shelves[status] ?? {};
+  const { lists, failure, reload, loadMore } = useEvents();
+  const { items = null, next = null } = lists[status] ?? {};
   return { items, next, failure, reload, loadMore: () => loadMore(status) };
 }

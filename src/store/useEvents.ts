@@ -1,4 +1,4 @@
-import type { Presence, Removed } from '@pressrow/contract/change.type';
+import type { Presence, RowChange } from '@pressrow/contract/change.type';
 import {
   EVENT_STATUSES,
   type EventRecord,
@@ -9,15 +9,17 @@ import {
   type NewEvent,
 } from '@pressrow/contract/event.type';
 import { PAGE_SIZE } from '@pressrow/contract/limits';
+import { isRemoved } from '@pressrow/contract/live-list';
 import { may } from '@pressrow/contract/roles';
 import { SECOND } from '@pressrow/contract/time';
 import {
+  EVENT_LIST_NAMES,
   findEvent,
   patchEvent,
-  shelve,
-  SHELVES,
-  type Shelves,
-} from '@/src/libs/event-shelves';
+  removeEvent,
+  upsertEvent,
+  type EventLists,
+} from '@/src/libs/event-lists';
 import { throttle } from '@/src/libs/throttle';
 import type { Api } from '@/src/service/api.service';
 import { saveReadMark } from '@/src/service/chat.service';
@@ -27,17 +29,17 @@ import { createScoped } from './createScoped';
 import { currentMember } from './useSession';
 
 interface EventsState {
-  shelves: Shelves;
+  lists: EventLists;
   /** Null until the first events are known, which opens the first tab that has any. */
   tab: EventStatus | null;
   failure: unknown;
   chooseTab(tab: EventStatus): void;
-  /** Shows what this device last saw, until the server answers. */
-  recall(): Promise<void>;
+  /** Shows the cached lists until the server responds. */
+  loadCache(): Promise<void>;
   reload(): Promise<void>;
-  loadMore(shelf: EventShelf): Promise<void>;
-  /** Takes a frame from the organisation's socket. */
-  hear(changes: Change[]): void;
+  loadMore(listName: EventShelf): Promise<void>;
+  /** Applies a frame from the organisation's socket. */
+  applyChanges(changes: Change[]): void;
   create(event: NewEvent): Promise<void>;
   edit(eventId: string, edit: Partial<EventSettings>): Promise<void>;
   step(eventId: string, step: events.EventStep): Promise<void>;
@@ -52,131 +54,145 @@ const orgId = (): string => currentMember().membership.orgId;
 const cacheKey = (): string => `${orgId()}/events`;
 
 export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
-  const sizes: Partial<Record<EventShelf, number>> = {};
-  const activity = new Map<string, number>();
-  const uncounted = new Set<string>();
-  // Orders loads and changes, so that a slow reply never undoes something later.
-  let clock = 0;
-  let shownAt = 0;
+  const listSizes: Partial<Record<EventShelf, number>> = {};
+  const latestStamps = new Map<string, number>();
+  const staleEventIds = new Set<string>();
+  // Orders loads and changes, so that a slow response never overwrites a later change.
+  let latestVersion = 0;
+  let shownVersion = 0;
 
-  function show(shelves: Shelves): void {
+  function showLists(lists: EventLists): void {
     const tab =
       get().tab ??
-      EVENT_STATUSES.find(status => shelves[status]?.count) ??
+      EVENT_STATUSES.find(status => lists[status]?.count) ??
       'live';
-    set({ shelves, tab });
-    currentMember().session.cache.write(cacheKey(), shelves);
+    set({ lists, tab });
+    currentMember().session.cache.write(cacheKey(), lists);
   }
 
-  async function loadShelf(name: EventShelf): Promise<Shelves> {
+  async function loadList(listName: EventShelf): Promise<EventLists> {
     const { counts, ...page } = await events.listEvents(
       api(),
       orgId(),
-      name,
-      sizes[name] ?? PAGE_SIZE,
+      listName,
+      listSizes[listName] ?? PAGE_SIZE,
     );
-    return { [name]: { ...page, count: counts[name] } };
+    return { [listName]: { ...page, count: counts[listName] } };
   }
 
   async function reload(): Promise<void> {
     if (!isCurrent()) return;
-    const startedAt = ++clock;
-    const names = may(currentMember().membership.role, 'events.manage')
-      ? SHELVES
+    const requestVersion = ++latestVersion;
+    const listNames = may(currentMember().membership.role, 'events.manage')
+      ? EVENT_LIST_NAMES
       : EVENT_STATUSES;
     set({ failure: null });
     try {
-      const loaded = await Promise.all(names.map(loadShelf));
-      if (!isCurrent() || startedAt < shownAt) return;
-      shownAt = startedAt;
-      show(Object.assign({}, ...loaded));
+      const loaded = await Promise.all(listNames.map(loadList));
+      if (!isCurrent() || requestVersion < shownVersion) return;
+      shownVersion = requestVersion;
+      showLists(Object.assign({}, ...loaded));
     } catch (failure) {
-      if (startedAt === clock) set({ failure });
+      if (requestVersion === latestVersion) set({ failure });
     }
   }
 
-  // Only the server knows a shelf's order and its count beyond the loaded rows.
-  const reloadSoon = throttle(reload, SECOND);
+  // Only the server knows a list's order and its count beyond the loaded rows.
+  const scheduleReload = throttle(reload, SECOND);
 
-  function take(version: EventRecord | Removed): void {
-    const shelves = shelve(get().shelves, version);
-    if (!isCurrent() || shelves === get().shelves) return;
-    shownAt = ++clock;
-    if (shelves.live) show(shelves);
-    reloadSoon();
+  function applyUpdate(lists: EventLists): void {
+    if (!isCurrent() || lists === get().lists) return;
+    shownVersion = ++latestVersion;
+    if (lists.live) showLists(lists);
+    scheduleReload();
   }
 
-  function patch(eventId: string, counts: Partial<LiveEvent>): void {
-    set({ shelves: patchEvent(get().shelves, eventId, counts) });
+  function applyRecord(record: EventRecord): void {
+    applyUpdate(upsertEvent(get().lists, record));
   }
 
-  const countUnreadSoon = throttle(() => {
+  function applyEventChange({
+    data,
+    stamp,
+  }: RowChange<'event.updated', EventRecord>): void {
+    if (isRemoved(data)) applyUpdate(removeEvent(get().lists, data.id, stamp));
+    else applyRecord(data);
+  }
+
+  function patchCounts(eventId: string, counts: Partial<LiveEvent>): void {
+    set({ lists: patchEvent(get().lists, eventId, counts) });
+  }
+
+  const scheduleUnreadCounts = throttle(() => {
     if (!isCurrent()) return;
-    for (const eventId of uncounted) {
+    for (const eventId of staleEventIds) {
       events.getEvent(api(), eventId).then(
-        ({ unreadChat }) => patch(eventId, { unreadChat }),
-        () => activity.delete(eventId),
+        ({ unreadChat }) => patchCounts(eventId, { unreadChat }),
+        () => latestStamps.delete(eventId),
       );
     }
-    uncounted.clear();
+    staleEventIds.clear();
   }, 3 * SECOND);
 
-  function notePresence({
+  function applyPresence({
     eventId,
     liveViewers,
     latestStamp = 0,
   }: Presence): void {
-    const known = findEvent(get().shelves, eventId);
-    if (!known) return;
-    if (known.liveViewers !== liveViewers) patch(eventId, { liveViewers });
-    if (latestStamp <= (activity.get(eventId) ?? known.stamp)) return;
-    activity.set(eventId, latestStamp);
-    uncounted.add(eventId);
-    countUnreadSoon();
+    const loadedEvent = findEvent(get().lists, eventId);
+    if (!loadedEvent) return;
+    if (loadedEvent.liveViewers !== liveViewers)
+      patchCounts(eventId, { liveViewers });
+    if (latestStamp <= (latestStamps.get(eventId) ?? loadedEvent.stamp)) return;
+    latestStamps.set(eventId, latestStamp);
+    staleEventIds.add(eventId);
+    scheduleUnreadCounts();
   }
 
   return {
-    shelves: {},
+    lists: {},
     tab: null,
     failure: null,
     chooseTab: tab => set({ tab }),
     reload,
-    async recall() {
-      const kept =
-        await currentMember().session.cache.read<Shelves>(cacheKey());
-      if (kept && isCurrent() && !get().shelves.live) show(kept);
+    async loadCache() {
+      const cachedLists =
+        await currentMember().session.cache.read<EventLists>(cacheKey());
+      if (cachedLists && isCurrent() && !get().lists.live)
+        showLists(cachedLists);
     },
-    async loadMore(name) {
-      const shelf = get().shelves[name];
-      if (shelf?.next) sizes[name] = shelf.items.length + 2 * PAGE_SIZE;
+    async loadMore(listName) {
+      const list = get().lists[listName];
+      if (list?.next) listSizes[listName] = list.items.length + 2 * PAGE_SIZE;
       await reload();
     },
-    hear(changes) {
+    applyChanges(changes) {
       for (const change of changes) {
-        if (change.type === 'ready') reloadSoon();
-        if (change.type === 'event.updated') take(change.data);
-        if (change.type === 'presence') notePresence(change.data);
+        if (change.type === 'ready') scheduleReload();
+        if (change.type === 'event.updated') applyEventChange(change);
+        if (change.type === 'presence') applyPresence(change.data);
       }
     },
     async create(event) {
       const created = await events.createEvent(api(), orgId(), event);
-      take(created);
+      applyRecord(created);
       set({ tab: created.status });
     },
-    edit: (eventId, edit) => events.editEvent(api(), eventId, edit).then(take),
+    edit: (eventId, edit) =>
+      events.editEvent(api(), eventId, edit).then(applyRecord),
     async step(eventId, step) {
       const updatedEvent = await events.stepEvent(api(), eventId, step);
-      take(updatedEvent);
+      applyRecord(updatedEvent);
       set({ tab: updatedEvent.status });
     },
-    remove: eventId => events.deleteEvent(api(), eventId).then(take),
+    remove: eventId => events.deleteEvent(api(), eventId).then(applyRecord),
     async purge(eventId) {
       await events.purgeEvent(api(), eventId);
-      take({ id: eventId, removed: true });
+      applyUpdate(removeEvent(get().lists, eventId, Infinity));
     },
     markChatRead: eventId =>
       saveReadMark(api(), eventId).then(
-        () => patch(eventId, { unreadChat: 0 }),
+        () => patchCounts(eventId, { unreadChat: 0 }),
         () => undefined,
       ),
   };
@@ -184,5 +200,5 @@ export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
 
 /** An event as the list knows it, which needs no signal. */
 export function useListedEvent(eventId: string): LiveEvent | undefined {
-  return useEvents(({ shelves }) => findEvent(shelves, eventId));
+  return useEvents(({ lists }) => findEvent(lists, eventId));
 }

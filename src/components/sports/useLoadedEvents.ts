@@ -3,6 +3,6 @@ import { useEvents } from '@/src/store/useEvents';
 
 /** Returns the events that the Events list has loaded: live, then scheduled, then ended. */
 export function useLoadedEvents(): LiveEvent[] {
-  const shelves = useEvents(state => state.shelves);
-  return EVENT_STATUSES.flatMap(status => shelves[status]?.items ?? []);
+  const lists = useEvents(state => state.lists);
+  return EVENT_STATUSES.flatMap(status => lists[status]?.items ?? []);
 }
