@@ -141,7 +141,8 @@ test.describe('with one pending message', () => {
     await grum.sendMessage('Great save');
     await expect(app.getByRole('article')).toHaveCount(3);
     await expectAccessible(app);
-    await clickButton(app, 'Select messages');
+    await clickButton(app, 'Chat options');
+    await clickSheetButton(app, 'Select messages');
     await clickButton(app, 'Unflagged');
     await expectAccessible(app);
     await clickButton(app, 'Approve');
@@ -190,7 +191,7 @@ test.describe('with one pending message', () => {
   test('a pasted word list flags a message and names the word', async ({
     liveConsole: { app },
   }) => {
-    await clickButton(app, 'Chat settings');
+    await clickButton(app, 'Chat options');
     await clickSheetButton(app, 'Blocked and allowed words');
     await getField(app, 'Blocked words').fill('con, ano\ndébile');
     await clickSheetButton(app, 'Save');
@@ -201,7 +202,7 @@ test.describe('with one pending message', () => {
   test('switching off pre-moderation publishes new messages and releases no pending one', async ({
     liveConsole: { app },
   }) => {
-    await clickButton(app, 'Chat settings');
+    await clickButton(app, 'Chat options');
     await clickSheetButton(app, 'Chat controls');
     const holdSwitch = app.getByRole('switch', { name: 'Hold every message' });
     await holdSwitch.click();
@@ -215,7 +216,7 @@ test.describe('with one pending message', () => {
     openReader,
   }) => {
     const room = getChatRoom(await openReader(event));
-    await clickButton(app, 'Chat settings');
+    await clickButton(app, 'Chat options');
     await clickSheetButton(app, 'Chat controls');
     await app.getByRole('switch', { name: 'Pause chat' }).click();
     await expect(room).toContainText('Chat is paused');
@@ -238,7 +239,8 @@ test('a bulk approval loads the next page while flagged messages fill the screen
   const app = await openApp(newsroom.owner);
   await openConsole(app, event, 'Chat');
   await expect(app.getByRole('article').first()).toBeVisible();
-  await clickButton(app, 'Select messages');
+  await clickButton(app, 'Chat options');
+  await clickSheetButton(app, 'Select messages');
   await clickButton(app, 'Unflagged');
   await clickButton(app, 'Approve');
   await expect(app.getByText('0 selected', { exact: true })).toBeVisible();

@@ -148,14 +148,10 @@ test.each([
   ['the rule editor', ['Social', 'Rules', 'New rule'], 'Accounts and feeds'],
   ['the link sheet', ['Social', 'Add a link'], 'Paste from clipboard'],
   ['Chat and its message sheet', ['Chat', 'Who is in goal?'], 'None so far.'],
-  [
-    'the chat controls',
-    ['Chat', 'Chat settings', 'Chat controls'],
-    'Slow mode',
-  ],
+  ['the chat controls', ['Chat', 'Chat options', 'Chat controls'], 'Slow mode'],
   [
     'the word lists',
-    ['Chat', 'Chat settings', 'Blocked and allowed words'],
+    ['Chat', 'Chat options', 'Blocked and allowed words'],
     'Allowed words',
   ],
   ['Play-by-play', ['Play-by-play'], 'A header at the far post'],

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/src/components/ui/banner';
 import { IconButton } from '@/src/components/ui/button';
 import { showFailure } from '@/src/libs/toast';
 import { useConsole } from '@/src/providers/console.provider';
@@ -15,6 +16,7 @@ import { createMessageQueue } from '@/src/service/message-queue.service';
 import { useEvents } from '@/src/store/useEvents';
 import { useObserved } from '@/src/store/useObserved';
 import type { PaneProps } from '@/src/types/console.type';
+import { ChatMenu } from './chat-menu.component';
 import { ChatSettings, type SettingsSheet } from './chat-settings.component';
 import { ChatToolbar, SearchToolbar } from './chat-toolbar.component';
 import type { DecisionCommand, MessageCommand } from './message-commands';
@@ -60,6 +62,7 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
   const [openMessage, setOpenMessage] = useState<ChatMessage | null>(null);
   const [replyTarget, setReplyTarget] = useState<ChatMessage | null>(null);
   const [timeoutTarget, setTimeoutTarget] = useState<ChatMessage | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [settingsSheet, setSettingsSheet] = useState<SettingsSheet>(null);
   const filter = useMemo(
     () => buildFilter(listFilter, searchTerm),
@@ -112,32 +115,38 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
     await queue.loadMore();
   }
 
-  const selectButton = (
-    <IconButton
-      icon="check-square-o"
-      variant={selectedIds ? 'soft' : 'plain'}
-      label={t('chat.selection.start')}
-      onPress={() => setSelectedIds(selectedIds ? null : new Set())}
-    />
-  );
+  function changeFilter(change: MessageFilter): void {
+    setListFilter({ ...listFilter, ...change });
+  }
+
   return (
     <>
       {isVisible && <ReadMarker />}
       {searchTerm === null ? (
         <ChatToolbar
           filter={filter}
-          onChange={change => setListFilter({ ...listFilter, ...change })}
-          onOpenSearch={() => setSearchTerm('')}
-        >
-          {selectButton}
-          <IconButton
-            icon="sliders"
-            label={t('chat.settings')}
-            onPress={() => setSettingsSheet('menu')}
-          />
-        </ChatToolbar>
+          onChange={changeFilter}
+          onOpenMenu={() => setIsMenuOpen(true)}
+        />
       ) : (
-        <SearchToolbar onSearch={setSearchTerm}>{selectButton}</SearchToolbar>
+        <SearchToolbar onSearch={setSearchTerm}>
+          <IconButton
+            icon="check-square-o"
+            variant={selectedIds ? 'soft' : 'plain'}
+            label={t('chat.selection.start')}
+            onPress={() => setSelectedIds(selectedIds ? null : new Set())}
+          />
+        </SearchToolbar>
+      )}
+      {filter.kind && (
+        <Banner
+          icon="filter"
+          message={t(`chat.filters.${filter.kind}`)}
+          action={{
+            label: t('chat.filters.clear'),
+            onPress: () => changeFilter({ kind: undefined }),
+          }}
+        />
       )}
       <MessageList
         queue={queue}
@@ -164,6 +173,16 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
           message={replyTarget}
           onSend={reply => moderation.replyToMessage(replyTarget, reply)}
           onClose={() => setReplyTarget(null)}
+        />
+      )}
+      {isMenuOpen && (
+        <ChatMenu
+          filter={filter}
+          onChangeFilter={changeFilter}
+          onOpenSearch={() => setSearchTerm('')}
+          onStartSelection={() => setSelectedIds(new Set())}
+          onOpenSheet={setSettingsSheet}
+          onClosed={() => setIsMenuOpen(false)}
         />
       )}
       {openMessage && (

@@ -1,20 +1,13 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/src/components/ui/banner';
-import { MenuSheet } from '@/src/components/ui/menu-sheet';
 import { Sheet } from '@/src/components/ui/sheet';
 import { useConsole } from '@/src/providers/console.provider';
 import { BanList } from './ban-list.component';
 import { ChatControlFields } from './chat-controls.component';
 import { WordListSheet } from './word-list-sheet.component';
 
-export type SettingsSheet = 'menu' | 'controls' | 'words' | 'bans' | null;
-
-const MENU_ITEMS = [
-  { name: 'controls', icon: 'sliders' },
-  { name: 'words', icon: 'font' },
-  { name: 'bans', icon: 'ban' },
-] as const;
+export type SettingsSheet = 'controls' | 'words' | 'bans' | null;
 
 function RestrictionBanner({ onChange }: { onChange(): void }): ReactNode {
   const { t } = useTranslation();
@@ -62,17 +55,6 @@ export function ChatSettings({
   return (
     <>
       <RestrictionBanner onChange={() => onChangeSheet('controls')} />
-      {sheet === 'menu' && (
-        <MenuSheet
-          title={t('chat.settings')}
-          actions={MENU_ITEMS.map(({ name, icon }) => ({
-            icon,
-            label: t(`chat.${name}.title`),
-            onPress: () => onChangeSheet(name),
-          }))}
-          onClosed={clearSheet}
-        />
-      )}
       {sheet === 'controls' && (
         <MountedSheet title={t('chat.controls.title')} onClosed={clearSheet}>
           <ChatControlFields />

@@ -1,117 +1,92 @@
 import {
   LISTED_STATES,
-  MESSAGE_KINDS,
   type MessageFilter,
 } from '@pressrow/contract/chat.type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/src/components/ui/button';
-import { Chip } from '@/src/components/ui/chips';
+import { Icon } from '@/src/components/ui/icon';
+import { Pressable } from '@/src/components/ui/pressable';
 import { SearchField } from '@/src/components/ui/search-field';
-import { TopTab, TopTabs } from '@/src/components/ui/top-tabs';
+import {
+  SegmentedTab,
+  SegmentedTabs,
+} from '@/src/components/ui/segmented-tabs';
+import { Text } from '@/src/components/ui/text';
 import { useMessageCounts } from './useMessageCounts';
 
-interface ChatToolbarProps {
+interface FilterProps {
   filter: MessageFilter;
-  /** Buttons for the end of the filter row. */
-  children: ReactNode;
   onChange(change: MessageFilter): void;
-  onOpenSearch(): void;
 }
 
-/** A tab's pill stops at this count. A moderator needs the size of a backlog, so a larger one goes in the label. */
-const MAX_PILL_COUNT = 99;
-
-export function ChatToolbar({
-  filter,
-  children,
-  onChange,
-  onOpenSearch,
-}: ChatToolbarProps): ReactNode {
+function FlaggedToggle({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const counts = useMessageCounts();
   const flaggedCounts = {
     pending: counts?.flaggedPending,
     live: counts?.flaggedLive,
-    hidden: 0,
+    hidden: undefined,
   };
-  const isOldestFirst = filter.order === 'oldest';
-
-  function appendCount(label: string, count = 0): string {
-    return count > 0 ? t('chat.withCount', { label, count }) : label;
-  }
-
+  const count = filter.state && flaggedCounts[filter.state];
+  const uncheckedTone = count ? 'warning' : 'muted';
+  const tone = filter.flagged ? 'on-primary' : uncheckedTone;
   return (
-    <>
-      <View className="flex-row">
-        <View className="flex-1">
-          <TopTabs>
-            {LISTED_STATES.map(state => {
-              const count = counts?.[state] ?? 0;
-              const fitsPill = count <= MAX_PILL_COUNT;
-              return (
-                <TopTab
-                  key={state}
-                  label={appendCount(
-                    t(`chat.states.${state}`),
-                    fitsPill ? 0 : count,
-                  )}
-                  count={fitsPill ? count : 0}
-                  isQuiet={state !== 'pending'}
-                  isChosen={state === filter.state}
-                  onPress={() => onChange({ state })}
-                />
-              );
-            })}
-          </TopTabs>
-        </View>
-        <View className="justify-center border-b border-line">
+    <Pressable
+      role="checkbox"
+      aria-label={
+        count
+          ? t('chat.filters.flaggedWithCount', { count })
+          : t('chat.filters.flagged')
+      }
+      aria-checked={Boolean(filter.flagged)}
+      className={`items-center justify-center gap-0.5 self-stretch rounded-xl px-1 ${filter.flagged ? 'bg-primary' : 'bg-sunken'}`}
+      onPress={() => onChange({ flagged: !filter.flagged })}
+    >
+      <Icon name="flag" size={16} color={tone} />
+      {count !== undefined && (
+        <Text variant="label" tone={tone}>
+          {t('chat.count', { count })}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+export function ChatToolbar({
+  filter,
+  onChange,
+  onOpenMenu,
+}: FilterProps & { onOpenMenu(): void }): ReactNode {
+  const { t } = useTranslation();
+  const counts = useMessageCounts();
+  return (
+    <SegmentedTabs
+      actions={
+        <>
+          <FlaggedToggle filter={filter} onChange={onChange} />
           <IconButton
-            icon="search"
-            label={t('chat.search.open')}
-            onPress={onOpenSearch}
+            icon="sliders"
+            label={t('chat.menu')}
+            onPress={onOpenMenu}
           />
-        </View>
-      </View>
-      <View className="flex-row items-center border-b border-line">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="border-r border-line"
-          contentContainerClassName="gap-2 px-3 py-0.5"
-        >
-          <Chip
-            label={appendCount(
-              t('chat.filters.flagged'),
-              filter.state && flaggedCounts[filter.state],
-            )}
-            isChosen={Boolean(filter.flagged)}
-            onPress={() => onChange({ flagged: !filter.flagged })}
-          />
-          {filter.state === 'pending' && (
-            <Chip
-              label={t('chat.filters.oldest')}
-              isChosen={isOldestFirst}
-              onPress={() =>
-                onChange({ order: isOldestFirst ? 'newest' : 'oldest' })
-              }
-            />
-          )}
-          {MESSAGE_KINDS.map(kind => (
-            <Chip
-              key={kind}
-              label={t(`chat.filters.${kind}`)}
-              isChosen={filter.kind === kind}
-              onPress={() =>
-                onChange({ kind: filter.kind === kind ? undefined : kind })
-              }
-            />
-          ))}
-        </ScrollView>
-        {children}
-      </View>
-    </>
+        </>
+      }
+    >
+      {LISTED_STATES.map(state => (
+        <SegmentedTab
+          key={state}
+          label={t(`chat.states.${state}`)}
+          detail={
+            counts ? t('chat.count', { count: counts[state] }) : undefined
+          }
+          isUrgent={state === 'pending' && Boolean(counts?.pending)}
+          isSelected={state === filter.state}
+          onPress={() => onChange({ state })}
+        />
+      ))}
+    </SegmentedTabs>
   );
 }
 
@@ -125,7 +100,7 @@ export function SearchToolbar({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-1 border-b border-line p-1.5">
+    <View className="flex-row items-center gap-1 border-b border-line p-1">
       <IconButton
         icon="arrow-left"
         label={t('chat.search.close')}
