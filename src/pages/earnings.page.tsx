@@ -23,7 +23,7 @@ export function EarningsPage({ navigation }: PageProps<'Earnings'>): ReactNode {
       [session.api, membership.orgId],
     ),
   );
-  const { firstPage: earnings, failure, reload } = list;
+  const { response: earnings, failure, reload } = list;
 
   // The payee may have changed on the payout page.
   useEffect(

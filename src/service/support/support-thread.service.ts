@@ -1,9 +1,10 @@
+import type { Page } from '@pressrow/contract/api.type';
 import type {
   NewSupportMessage,
   SupportMessage,
 } from '@pressrow/contract/support.type';
 import type { Unsubscribe } from '@/src/types/device.type';
-import { createRestList, type RestList } from '../rest-list.service';
+import { createCachedRestList, type RestList } from '../rest-list.service';
 import type { Session } from '../session.service';
 import type { Socket } from '../socket.service';
 import {
@@ -14,7 +15,7 @@ import {
 export interface SupportThread {
   /** True when the user takes part as support staff, and false as a member of the organisation. */
   isStaffView: boolean;
-  messages: RestList<SupportMessage>;
+  messages: RestList<Page<SupportMessage>>;
   outbox: SupportOutbox;
   /** Downloads the attachment of `messageId` in the system browser. */
   openAttachment(messageId: string): Promise<void>;
@@ -36,7 +37,7 @@ function createThread(
   options: ThreadOptions,
   { isStaffView, path, createMessage }: ThreadEndpoint,
 ): SupportThread {
-  const messages = createRestList<SupportMessage>(session, path);
+  const messages = createCachedRestList<SupportMessage>(session, path);
   return {
     isStaffView,
     messages,
