@@ -75,5 +75,5 @@ export interface SocketAnswer {
 /** Each frame from a socket is a JSON array of these. */
 export type ConsoleChange = StoredChange | Notice | SocketAnswer;
 
-/** A refused socket is accepted and then closed with this plus the HTTP status, since a failed handshake tells a client nothing. */
+/** The server closes an open socket with this plus the HTTP status that names the reason. */
 export const SOCKET_CLOSE_BASE = 4000;

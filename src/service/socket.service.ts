@@ -3,7 +3,7 @@ import {
   type SocketRequests,
 } from '@pressrow/contract/change.type';
 import { reconnectDelay } from '@pressrow/contract/time';
-import { NoReply } from '@/src/libs/failure';
+import { isRefusal, NoReply } from '@/src/libs/failure';
 import { createEmitter, createObservable } from '@/src/libs/observable';
 import type { Observed, Unsubscribe } from '@/src/types/device.type';
 import type { Session } from './session.service';
@@ -32,6 +32,8 @@ export function createSocket(
 ): Socket {
   const { api, device } = session;
   const url = `${session.serverUrl.replace(/^http/, 'ws')}/ws?${subject}=${id}`;
+  const subjectPath =
+    subject === 'eventId' ? `/events/${id}` : `/orgs/${id}/events`;
   const connection = createObservable<Connection>('connecting');
   const changes = createEmitter<Change[]>();
   let isWanted = false;
@@ -55,24 +57,42 @@ export function createSocket(
     });
   }
 
+  function stopReconnecting(): void {
+    void session.reloadAccount();
+    isWanted = false;
+    hangUp();
+    connection.set('refused');
+  }
+
+  /**
+   * The WebSocket API hides the status of a rejected handshake, so it looks like lost signal. A REST request for the
+   * same subject tells them apart, and refreshes `token` if it has expired.
+   */
+  async function checkAccess(token: string): Promise<void> {
+    try {
+      await api.get(subjectPath, { limit: 1 });
+      if (api.accessToken() !== token) dial();
+    } catch (error) {
+      if (isWanted && isRefusal(error, 403, 404)) stopReconnecting();
+    }
+  }
+
   function recover(status: number, token: string): void {
     line = null;
-    const isRefused = status === 403 || status === 404;
-    const hasNewRole = status === 409;
-    if (isRefused || hasNewRole) void session.reloadAccount();
-    if (isRefused) {
-      isWanted = false;
-      connection.set('refused');
+    if (status === 403 || status === 404) {
+      stopReconnecting();
       return;
     }
+    const hasHandshakeFailed = connection.current() !== 'ready';
     retry = setTimeout(dial, reconnectDelay(++failures));
     connection.set('reconnecting');
-    // Only a first failure skips the wait, so a server that keeps closing is never hammered.
-    const hurry = failures === 1 ? dial : undefined;
-    if (status === 401) api.refresh(token).then(hurry, () => {});
+    if (hasHandshakeFailed || status === 401) void checkAccess(token);
+    const hasNewRole = status === 409;
     if (hasNewRole) {
+      void session.reloadAccount();
       changes.emit([{ type: 'reset' }]);
-      hurry?.();
+      // Only a first failure skips the delay, so that a server that keeps closing still gets the backoff.
+      if (failures === 1) dial();
     }
   }
 

@@ -98,19 +98,9 @@ test.for(['eventId', 'orgId'])(
         (tokens[caller] ?? resources.readerToken) || 'none',
         `${parameter}=${resources[parameter]}`,
       );
-      results.push(socket.changes[0]?.type ?? (await socket.waitForClose()));
+      results.push(socket.handshakeStatus);
     }
-    expect(results).toEqual([
-      'ready',
-      'ready',
-      'ready',
-      4404,
-      4404,
-      4404,
-      4401,
-      4401,
-      4401,
-    ]);
+    expect(results).toEqual([101, 101, 101, 404, 404, 404, 401, 401, 401]);
   },
 );
 

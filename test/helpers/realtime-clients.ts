@@ -36,10 +36,16 @@ export async function openConsoleSocket(
   );
   socket.on('close', code => (closeCode = code));
   socket.on('error', () => {});
+  let handshakeStatus = 101;
+  socket.on('unexpected-response', (_request, response) => {
+    handshakeStatus = response.statusCode!;
+    socket.terminate();
+  });
   await waitUntil(() => closeCode ?? log.changes.length);
   return {
     ...log,
     socket,
+    handshakeStatus,
     waitForClose: () => waitUntil(() => closeCode),
     /** Sends a request and returns its answer. */
     sendRequest(type: string, data?: unknown) {

@@ -155,7 +155,7 @@ describe('a console socket', () => {
       .toMatchObject([{ data: { state: 'published' } }]);
   });
 
-  test('with an invalid token is closed with 4401', async ({
+  test('with an invalid token gets a 401 at the handshake', async ({
     server,
     newsroom,
   }) => {
@@ -164,7 +164,7 @@ describe('a console socket', () => {
       'invalid',
       `orgId=${newsroom.orgId}`,
     );
-    expect(await socket.waitForClose()).toBe(4401);
+    expect(socket.handshakeStatus).toBe(401);
   });
 
   test('receives the viewer count summed over instances', async ({

@@ -1,4 +1,4 @@
-import type { IncomingMessage, Server } from 'node:http';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { SOCKET_CLOSE_BASE } from '@pressrow/contract/change.type';
 import { SECOND } from '@pressrow/contract/time';
@@ -11,8 +11,10 @@ import {
 } from '../accounts/access';
 import type { AppContext } from '../context.type';
 import { toHttpError } from '../platform/error-response';
+import type { HttpError } from '../platform/http-error';
 import { startInterval, type StopTask } from '../platform/interval';
 import { getBearerToken, parseQueryString } from '../platform/request';
+import type { Channel } from './channel';
 import type { ConsoleConnection } from './live.type';
 import { closeUnauthorizedConnections } from './socket-access';
 import { answerSocketRequest } from './socket-request';
@@ -26,18 +28,22 @@ const MAX_QUEUED_REQUEST_BYTES = 8 * 1024 * 1024;
 const REQUEST_OVERHEAD_BYTES = 1024;
 const PING_INTERVAL_MS = 30 * SECOND;
 
+interface SocketAccess {
+  actor: ConsoleConnection['actor'];
+  /** Null for an organisation's socket. */
+  channel: Channel | null;
+}
+
 /** Browsers cannot set headers on a WebSocket, so the token may also be the subprotocol after `bearer`. */
 function getSocketToken(request: IncomingMessage): string {
   const protocols = request.headers['sec-websocket-protocol'] ?? '';
   return /^bearer, *(\S+)$/.exec(protocols)?.[1] ?? getBearerToken(request);
 }
 
-async function acceptConnection(
+async function authorizeHandshake(
   context: AppContext,
-  socket: WebSocket,
   request: IncomingMessage,
-): Promise<void> {
-  const { live } = context;
+): Promise<SocketAccess> {
   const { eventId, orgId } = parseQueryString(request);
   const resource = eventId
     ? { type: EVENT_RESOURCE, id: eventId }
@@ -49,10 +55,33 @@ async function acceptConnection(
     'events.read',
   );
   const channel = eventId
-    ? await live.channels.openByEventId(actor.eventId)
+    ? await context.live.channels.openByEventId(actor.eventId)
     : null;
-  if (socket.readyState !== socket.OPEN) return;
+  return { actor, channel };
+}
 
+function rejectHandshake(
+  tcpSocket: Duplex,
+  { status, detail }: HttpError,
+): void {
+  const body = JSON.stringify({ error: detail });
+  const responseLines = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json; charset=utf-8',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    '',
+    body,
+  ];
+  tcpSocket.end(responseLines.join('\r\n'), () => tcpSocket.destroy());
+}
+
+function acceptConnection(
+  context: AppContext,
+  socket: WebSocket,
+  { actor, channel }: SocketAccess,
+): void {
+  const { live } = context;
   const connection: ConsoleConnection = {
     actor,
     eventId: channel?.eventId ?? null,
@@ -127,19 +156,19 @@ export function startSocketServer(
       declineUpgrade(httpServer, request, tcpSocket, head);
       return;
     }
-    socketServer.handleUpgrade(request, tcpSocket, head, socket => {
-      socket.on('error', err =>
-        logger.debug({ err }, 'WebSocket protocol error'),
-      );
-      socket.on('pong', () => awaitingPong.delete(socket));
-      // Messages sent before authorisation completes stay in the TCP buffer.
-      socket.pause();
-      void acceptConnection(context, socket, request)
-        .catch(error =>
-          socket.close(SOCKET_CLOSE_BASE + toHttpError(error, logger).status),
-        )
-        .finally(() => socket.resume());
-    });
+    // Node removes its own error listener before it emits `upgrade`.
+    tcpSocket.on('error', err => logger.debug({ err }, 'TCP socket error'));
+    authorizeHandshake(context, request).then(
+      access =>
+        socketServer.handleUpgrade(request, tcpSocket, head, socket => {
+          socket.on('error', err =>
+            logger.debug({ err }, 'WebSocket protocol error'),
+          );
+          socket.on('pong', () => awaitingPong.delete(socket));
+          acceptConnection(context, socket, access);
+        }),
+      error => rejectHandshake(tcpSocket, toHttpError(error, logger)),
+    );
   });
 
   const recheckAccess = (): Promise<number> =>
