@@ -48,7 +48,14 @@ export const newEventSchema = eventEditSchema.fork(
   field => field.required(),
 ) as Joi.ObjectSchema<NewEvent>;
 
-export const eventListSchema = Joi.object<Paging & { status?: EventShelf }>({
+export interface EventQuery extends Paging {
+  status?: EventShelf;
+  /** `newest` is by time of creation, and `earliest` by `startsAt`. */
+  order: 'newest' | 'earliest';
+}
+
+export const eventListSchema = Joi.object<EventQuery>({
   ...paging,
-  status: Joi.string().valid(...EVENT_STATUSES, 'deleted'),
+  status: Joi.valid(...EVENT_STATUSES, 'deleted').empty(''),
+  order: Joi.valid('newest', 'earliest').empty('').default('newest'),
 });

@@ -138,7 +138,12 @@ export const paging = {
   cursor: stamp
     .empty('')
     .messages({ 'number.base': 'Must be the `next` of an earlier page' }),
-  limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
+  limit: Joi.number()
+    .integer()
+    .min(1)
+    .empty('')
+    .custom((limit: number) => Math.min(limit, MAX_PAGE_SIZE))
+    .default(PAGE_SIZE),
 };
 
 export interface Paging {

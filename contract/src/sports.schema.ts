@@ -12,6 +12,7 @@ import { TEXT_LIMITS } from './limits';
 import {
   INCIDENT_STATES,
   INCIDENT_TYPES,
+  MATCH_ORDERS,
   type Athlete,
   type IncidentContent,
   type IncidentState,
@@ -79,6 +80,9 @@ export const matchQuerySchema = Joi.object<MatchQuery>({
   from: calendarDate,
   competition: search,
   q: search,
+  order: Joi.valid(...MATCH_ORDERS)
+    .empty('')
+    .default('newest'),
   timeZone: timeZone.empty('').default('UTC'),
   cursor: Joi.string().empty(''),
   limit: paging.limit,

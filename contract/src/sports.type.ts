@@ -28,6 +28,10 @@ export interface Match {
   athletes: Athlete[];
 }
 
+/** By `startsAt`, descending or ascending. `competition` sorts by competition, then as `earliest`. */
+export const MATCH_ORDERS = ['newest', 'earliest', 'competition'] as const;
+export type MatchOrder = (typeof MATCH_ORDERS)[number];
+
 /** Dates are YYYY-MM-DD in the request's time zone. */
 export interface MatchFilter {
   date?: string;
@@ -36,9 +40,9 @@ export interface MatchFilter {
   competition?: string;
   /** Part of either team's name. */
   q?: string;
+  order: MatchOrder;
 }
 
-/** Earliest first. The matches of one `date` are sorted by competition before that. */
 export interface MatchPage extends Page<Match> {
   /** Every competition with a match on the requested `date`. Empty without a `date`. */
   competitions: string[];

@@ -21,6 +21,7 @@ export async function listEvents(
   const limit = Math.min(size, MAX_PAGE_SIZE);
   const page = await api.get<EventPage>(`/orgs/${orgId}/events`, {
     status,
+    order: status === 'scheduled' ? 'earliest' : 'newest',
     limit,
     cursor,
   });

@@ -42,3 +42,11 @@ test('social rules are paged, newest first', async ({ newsroom }) => {
     next: null,
   });
 });
+
+test('a `limit` above 100 gives a page of 100', async ({ newsroom }) => {
+  await Promise.all(Array.from({ length: 101 }, () => newsroom.createEvent()));
+  const { body } = await newsroom.owner.get(
+    `/orgs/${newsroom.orgId}/events?limit=1000`,
+  );
+  expect(body.items).toHaveLength(100);
+});

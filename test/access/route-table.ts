@@ -78,7 +78,7 @@ export const ROUTE_TABLE: Record<string, Entry> = {
 
   'GET /orgs/:orgId/events': [
     'moderator',
-    () => ({ ...createPaging(), status: 'scheduled' }),
+    () => ({ ...createPaging(), status: 'scheduled', order: 'earliest' }),
   ],
   'POST /orgs/:orgId/events': ['editor', createEventFields],
   'GET /events/:id': ['moderator'],
@@ -184,7 +184,7 @@ export const ROUTE_TABLE: Record<string, Entry> = {
     () => ({ blocked: ['con'], allowed: ['hell'] }),
   ],
 
-  'GET /orgs/:orgId/connections': ['editor'],
+  'GET /orgs/:orgId/connections': ['editor', createPaging],
   'POST /orgs/:orgId/connections/:network': ['owner'],
   'POST /orgs/:orgId/connections/:network/confirm': [
     'owner',
@@ -234,6 +234,7 @@ export const ROUTE_TABLE: Record<string, Entry> = {
       timeZone: 'Europe/London',
       q: 'city',
       competition: 'Cup',
+      order: 'competition',
       limit: 5,
       cursor: '',
     }),

@@ -1,10 +1,10 @@
+import type { EventQuery } from '@pressrow/contract/event.schema';
 import type {
   EventPage,
   EventRecord,
   EventShelf,
   LiveEvent,
 } from '@pressrow/contract/event.type';
-import type { Paging } from '@pressrow/contract/field.schema';
 import { aggregateAsJson, buildPage } from '../platform/pagination';
 import type { Queryable } from '../platform/database';
 import type { Platform } from '../platform/platform.type';
@@ -24,19 +24,20 @@ export const EVENT_COLUMNS = `events.id, events.position, events.org_id AS "orgI
 const MEMBER_EVENT_COLUMNS = `${EVENT_COLUMNS}, count_live_viewers(events.id) AS "liveViewers",
   count_unread_chat(events.id, $1) AS "unreadChat"`;
 
-const NEWEST_FIRST_SQL =
-  'AND ($3::bigint IS NULL OR position < $3) ORDER BY position DESC';
-const EARLIEST_START_FIRST_SQL = `AND ($3::bigint IS NULL OR (starts_at, position) >
-    (SELECT starts_at, position FROM events WHERE org_id = $2 AND position = $3))
-  ORDER BY starts_at, position`;
+const STATUS_FILTER_SQL: Record<EventShelf | 'all', string> = {
+  all: 'deleted_at IS NULL',
+  live: "deleted_at IS NULL AND status = 'live'",
+  scheduled: "deleted_at IS NULL AND status = 'scheduled'",
+  ended: "deleted_at IS NULL AND status = 'ended'",
+  deleted: 'deleted_at IS NOT NULL',
+};
 
-/** The filter and order for each `?status=`. $3 is the cursor. */
-const LIST_SQL: Record<EventShelf | 'all', string> = {
-  all: `deleted_at IS NULL ${NEWEST_FIRST_SQL}`,
-  live: `deleted_at IS NULL AND status = 'live' ${NEWEST_FIRST_SQL}`,
-  scheduled: `deleted_at IS NULL AND status = 'scheduled' ${EARLIEST_START_FIRST_SQL}`,
-  ended: `deleted_at IS NULL AND status = 'ended' ${NEWEST_FIRST_SQL}`,
-  deleted: `deleted_at IS NOT NULL ${NEWEST_FIRST_SQL}`,
+/** $3 is the cursor. */
+const ORDER_SQL: Record<EventQuery['order'], string> = {
+  newest: 'AND ($3::bigint IS NULL OR position < $3) ORDER BY position DESC',
+  earliest: `AND ($3::bigint IS NULL OR (starts_at, position) >
+      (SELECT starts_at, position FROM events WHERE org_id = $2 AND position = $3))
+    ORDER BY starts_at, position`,
 };
 
 export function getEventRow(db: Queryable, eventId: string): Promise<EventRow> {
@@ -66,9 +67,10 @@ export async function getEventForUser(
 export async function listEvents(
   { db, settings }: Platform,
   { userId, orgId }: { userId: string; orgId: string },
-  { status, cursor, limit }: Paging & { status?: EventShelf },
+  { status, order, cursor, limit }: EventQuery,
 ): Promise<EventPage> {
-  const pageSql = `SELECT ${MEMBER_EVENT_COLUMNS} FROM events WHERE org_id = $2 AND ${LIST_SQL[status ?? 'all']} LIMIT $4`;
+  const pageSql = `SELECT ${MEMBER_EVENT_COLUMNS} FROM events
+    WHERE org_id = $2 AND ${STATUS_FILTER_SQL[status ?? 'all']} ${ORDER_SQL[order]} LIMIT $4`;
   const { rows, ...counts } = await db.queryOne<
     EventPage['counts'] & { rows: MemberEventRow[] }
   >(

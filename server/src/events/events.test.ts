@@ -83,15 +83,24 @@ describe('creating an event', () => {
   });
 });
 
-test('scheduled events are paged in order of start time', async ({
+test('scheduled events are listed newest first by default', async ({
   newsroom,
 }) => {
+  await newsroom.createEvent({ title: 'Older' });
+  await newsroom.createEvent({ title: 'Newer' });
+  const { body } = await newsroom.owner.get(
+    `/orgs/${newsroom.orgId}/events?status=scheduled`,
+  );
+  expect(body.items).toMatchObject([{ title: 'Newer' }, { title: 'Older' }]);
+});
+
+test('`order=earliest` pages events by start time', async ({ newsroom }) => {
   for (const hours of [3, 1, 2])
     await newsroom.createEvent({
       title: `In ${hours} h`,
       startsAt: getTimeFromNow(hours * HOUR),
     });
-  const path = `/orgs/${newsroom.orgId}/events?status=scheduled&limit=2`;
+  const path = `/orgs/${newsroom.orgId}/events?status=scheduled&order=earliest&limit=2`;
   const { body: firstPage } = await newsroom.owner.get(path);
   const { body: secondPage } = await newsroom.owner.get(
     `${path}&cursor=${firstPage.next}`,

@@ -115,7 +115,26 @@ describe('the calendar', () => {
     });
   });
 
-  test('pages a day by competition, then by start time', async ({
+  test.for([
+    ['', ['evening', 'noon']],
+    ['earliest', ['noon', 'evening']],
+  ] as const)(
+    '`order=%s` pages matches as %j',
+    async ([order, expectedIds], { newsroom, feed }) => {
+      await feed.putMatch({ id: 'noon', startsAt: '2027-03-01T12:00:00Z' });
+      await feed.putMatch({ id: 'evening', startsAt: '2027-03-01T20:00:00Z' });
+      const path = `/sports/matches?order=${order}&limit=1`;
+      const { body: firstPage } = await newsroom.owner.get(path);
+      const { body: secondPage } = await newsroom.owner.get(
+        `${path}&cursor=${firstPage.next}`,
+      );
+      expect(
+        [...firstPage.items, ...secondPage.items].map(match => match.id),
+      ).toEqual(expectedIds);
+    },
+  );
+
+  test('`order=competition` pages a day by competition, then by start time', async ({
     newsroom,
     feed,
   }) => {
@@ -134,7 +153,7 @@ describe('the calendar', () => {
       competition: 'Cup',
       startsAt: '2027-03-01T12:00:00Z',
     });
-    const path = '/sports/matches?date=2027-03-01&limit=2';
+    const path = '/sports/matches?date=2027-03-01&order=competition&limit=2';
     const { body: firstPage } = await newsroom.owner.get(path);
     const { body: secondPage } = await newsroom.owner.get(
       `${path}&cursor=${firstPage.next}`,

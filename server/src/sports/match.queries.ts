@@ -3,7 +3,11 @@ import type {
   MatchInput,
   MatchQuery,
 } from '@pressrow/contract/sports.schema';
-import type { Match, MatchPage } from '@pressrow/contract/sports.type';
+import type {
+  Match,
+  MatchOrder,
+  MatchPage,
+} from '@pressrow/contract/sports.type';
 import { cleanText } from '@pressrow/contract/text';
 import type { Database, Queryable } from '../platform/database';
 import { NotFoundError } from '../platform/http-error';
@@ -28,6 +32,17 @@ const LINEUP_SQL = aggregateAsJson(
    WHERE match_id = matches.id ORDER BY position`,
 );
 const MATCH_COLUMNS = `id, competition, home, away, format_iso(starts_at) AS "startsAt", ${LINEUP_SQL} AS athletes`;
+
+/** $5 is the id of the previous page's last match. */
+const ORDER_SQL: Record<MatchOrder, string> = {
+  newest: `AND ($5::text IS NULL OR (starts_at, id) < (SELECT starts_at, id FROM matches WHERE id = $5))
+    ORDER BY starts_at DESC, id DESC`,
+  earliest: `AND ($5::text IS NULL OR (starts_at, id) > (SELECT starts_at, id FROM matches WHERE id = $5))
+    ORDER BY starts_at, id`,
+  competition: `AND ($5::text IS NULL OR (competition, starts_at, id) >
+      (SELECT competition, starts_at, id FROM matches WHERE id = $5))
+    ORDER BY competition, starts_at, id`,
+};
 
 function toMatch(settings: Settings, row: MatchRow): Match {
   return {
@@ -65,6 +80,7 @@ export async function listMatches(
     timeZone,
     competition,
     q: searchTerm,
+    order,
     cursor,
     limit,
   }: MatchQuery,
@@ -74,13 +90,11 @@ export async function listMatches(
     ? getDayRange(firstDate, timeZone).start
     : '-infinity';
   const rangeEnd = date ? getDayRange(date, timeZone).end : 'infinity';
-  const sortColumns = date ? 'competition, starts_at, id' : 'starts_at, id';
   const pageSql = `SELECT ${MATCH_COLUMNS} FROM matches
     WHERE starts_at >= $1 AND starts_at < $2
       AND ($3::text IS NULL OR competition = $3)
       AND ($4::text IS NULL OR search_text LIKE build_like_pattern($4))
-      AND ($5::text IS NULL OR (${sortColumns}) > (SELECT ${sortColumns} FROM matches WHERE id = $5))
-    ORDER BY ${sortColumns} LIMIT $6`;
+      ${ORDER_SQL[order]} LIMIT $6`;
   const { rows, competitions } = await db.queryOne<{
     rows: MatchRow[];
     competitions: string[];

@@ -28,7 +28,11 @@ export function DayMatches({
   const list = usePagedRequest(
     useCallback(
       async (cursor?: string) => {
-        const page = await fetchMatches(api, { date, competition }, cursor);
+        const page = await fetchMatches(
+          api,
+          { date, competition, order: 'competition' },
+          cursor,
+        );
         setCompetitions(page.competitions);
         return page;
       },

@@ -23,7 +23,8 @@ export function UpcomingMatches({
   const { api } = useNewsroom().session;
   const list = usePagedRequest(
     useCallback(
-      (cursor?: string) => fetchMatches(api, { from, q: searchTerm }, cursor),
+      (cursor?: string) =>
+        fetchMatches(api, { from, q: searchTerm, order: 'earliest' }, cursor),
       [api, from, searchTerm],
     ),
   );

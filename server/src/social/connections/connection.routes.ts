@@ -3,6 +3,7 @@ import {
   type ConnectionList,
   type ConnectionNetwork,
 } from '@pressrow/contract/connection.type';
+import { pagingSchema } from '@pressrow/contract/field.schema';
 import { may } from '@pressrow/contract/roles';
 import { confirmConnectionSchema } from '@pressrow/contract/social.schema';
 import type { Request } from 'express';
@@ -48,9 +49,9 @@ export function registerConnections(context: AppContext): void {
 
   api.get('/orgs/:orgId/connections', async (request, response) => {
     const { orgId } = await authorizeOrg(context, request, 'connections.read');
+    const paging = parseInput(pagingSchema, request.query);
     response.json({
-      items: await listConnections(db, orgId),
-      next: null,
+      ...(await listConnections(db, orgId, paging)),
       configuredNetworks: social.configuredNetworks,
     } satisfies ConnectionList);
   });

@@ -41,6 +41,21 @@ test.for(CONNECTION_NETWORKS)(
   },
 );
 
+test('connections are paged, newest first', async ({ newsroom }) => {
+  await connectNetwork(newsroom, 'twitter');
+  await connectNetwork(newsroom, 'youtube');
+  const path = `/orgs/${newsroom.orgId}/connections?limit=1`;
+  const { body: firstPage } = await newsroom.owner.get(path);
+  const { body: lastPage } = await newsroom.owner.get(
+    `${path}&cursor=${firstPage.next}`,
+  );
+  expect(firstPage.items).toMatchObject([{ network: 'youtube' }]);
+  expect(lastPage).toMatchObject({
+    items: [{ network: 'twitter' }],
+    next: null,
+  });
+});
+
 test.for(CONNECTION_NETWORKS)(
   'disconnecting %s revokes its tokens',
   async (network, { newsroom, networks }) => {

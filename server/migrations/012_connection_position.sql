@@ -1,0 +1,1 @@
+ALTER TABLE connections ADD COLUMN position bigint GENERATED ALWAYS AS IDENTITY;
