@@ -10,7 +10,8 @@ test('a draft that is published during an export is exported once', async ({
 }) => {
   const event = await newsroom.createLiveEvent();
   const draft = await newsroom.createPost(event, { state: 'draft' });
-  await insertPosts(server.db, event.id, 1001);
+  // More pages than the export reads ahead.
+  await insertPosts(server.db, event.id, 4001);
   const actor = await authorizeResource(
     server.context,
     newsroom.owner.accessToken,

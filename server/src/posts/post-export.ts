@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Post } from '@pressrow/contract/post.type';
 import type { EventActor } from '../accounts/access';
 import type { AppContext } from '../context.type';
@@ -39,7 +40,12 @@ export async function* generateEventExport(
 ): AsyncIterable<string> {
   yield `{"event":${JSON.stringify(await getEventRecord(context, actor.eventId))},"posts":[`;
   let separator = '\n';
-  for await (const posts of generatePostPages(context, actor)) {
+  // The stream reads ahead, so the database builds the next page while this one is serialized.
+  const pages: AsyncIterable<Post[]> = Readable.from(
+    generatePostPages(context, actor),
+    { highWaterMark: 2 },
+  );
+  for await (const posts of pages) {
     yield separator + posts.map(post => JSON.stringify(post)).join(',\n');
     separator = ',\n';
   }

@@ -15,16 +15,37 @@ export interface PostRow extends Omit<Post, 'media'> {
 
 export function toPost(
   { settings, postExtensions }: AppContext,
-  { isDeleted, isPublic, extensionData, ...row }: PostRow,
+  row: PostRow,
 ): Post {
   const post: Post = {
-    ...row,
+    id: row.id,
+    eventId: row.eventId,
+    authorId: row.authorId,
+    authorName: row.authorName,
+    clientId: row.clientId,
+    origin: row.origin,
+    headline: row.headline,
+    body: row.body,
+    quoteBy: row.quoteBy,
+    correction: row.correction,
     media: row.media.map(item => toMediaRef(settings, item)),
+    pinned: row.pinned,
+    keyMoment: row.keyMoment,
+    state: row.state,
+    crossPost: row.crossPost,
+    version: row.version,
+    createdAt: row.createdAt,
+    filedAt: row.filedAt,
+    publishedAt: row.publishedAt,
+    editedAt: row.editedAt,
+    updatedAt: row.updatedAt,
+    stamp: row.stamp,
+    position: row.position,
   };
   return Object.assign(
     post,
     ...postExtensions.map((extension, index) =>
-      extension.toConsoleFields(extensionData[index]),
+      extension.toConsoleFields(row.extensionData[index]),
     ),
   );
 }
