@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND } from '@pressrow/contract/time';
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
 import { createUserRateLimiter } from './accounts/access';
 import { registerAccounts } from './accounts/account.routes';
 import { registerAnalytics } from './analytics/analytics.routes';
 import { registerAudience } from './audience/audience.routes';
+import { registerHostedPages } from './audience/hosted-page.routes';
 import { createChatPostExtension } from './chat/chat-post-extension';
 import { registerChat } from './chat/chat.routes';
 import type { AppContext } from './context.type';
@@ -17,7 +18,10 @@ import { createLiveService } from './live/live.service';
 import { startSocketServer } from './live/socket-server';
 import { registerMedia } from './media/media.routes';
 import { MIGRATIONS_DIRECTORY } from './paths';
-import { createExpressApp } from './platform/express-app';
+import {
+  createExpressApp,
+  createSecurityHeaders,
+} from './platform/express-app';
 import type { StopTask } from './platform/interval';
 import { migrateDatabase } from './platform/migrations';
 import { createPlatform } from './platform/platform';
@@ -56,12 +60,15 @@ const SHUTDOWN_TIMEOUT_MS = 10 * SECOND;
 /** Longer than the 60 s idle timeout of common proxies, so that they never reuse a connection that is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND;
 
-function createContext({
-  embedScript,
-  networkEndpoints,
-  parseFeed,
-  ...platformOptions
-}: ServerOptions): AppContext {
+function createContext(
+  {
+    embedScript,
+    networkEndpoints,
+    parseFeed,
+    ...platformOptions
+  }: ServerOptions,
+  setSecurityHeaders: RequestHandler,
+): AppContext {
   const platform = createPlatform(platformOptions);
   const context: AppContext = {
     ...platform,
@@ -85,6 +92,7 @@ function createContext({
     response.json({ status: 'ok' });
   });
   registerAudience(context, embedScript);
+  registerHostedPages(context, setSecurityHeaders);
   registerChat(context);
   registerAnalytics(context);
   registerLive(context);
@@ -117,12 +125,12 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { settings, logger } = options;
   await migrateDatabase(settings.DATABASE_URL, MIGRATIONS_DIRECTORY, logger);
-  const context = createContext(options);
-  const expressApp = createExpressApp(
-    context,
-    context,
+  const setSecurityHeaders = createSecurityHeaders(
+    settings.PUBLIC_URL,
     listEmbedOrigins(options.networkEndpoints),
   );
+  const context = createContext(options, setSecurityHeaders);
+  const expressApp = createExpressApp(context, context, setSecurityHeaders);
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createRequestListener(context.readerApi, expressApp, logger),

@@ -10,7 +10,6 @@ import {
   sendCachedJson,
   sendEncodedResponse,
 } from './encoded-response';
-import { registerHostedPages } from './hosted-page.routes';
 import {
   findPublicPost,
   getLiveblog,
@@ -25,7 +24,6 @@ export function registerAudience(
   const { api, readerApi } = context;
   const { openByEmbedKey } = context.live.channels;
   const encodedScript = encodeResponse('text/javascript', embedScript);
-  registerHostedPages(context);
 
   readerApi.get(
     '/public/:embedKey',

@@ -63,6 +63,22 @@ describe('the first page', () => {
   });
 });
 
+describe('the hosted page', () => {
+  test('has a Content-Security-Policy', async ({ newsroom, anonymous }) => {
+    const event = await newsroom.createLiveEvent();
+    const { headers } = await anonymous.get(`/live/${event.embedKey}`);
+    expect(headers.get('Content-Security-Policy')).toContain(
+      "script-src 'self'",
+    );
+  });
+
+  test('answers an unknown key with an HTML 404', async ({ anonymous }) => {
+    const { status, headers } = await anonymous.get('/live/unknown');
+    expect(status).toBe(404);
+    expect(headers.get('Content-Type')).toContain('text/html');
+  });
+});
+
 describe.for(SPECIAL_CHARACTER_TEXTS)('the text %s', text => {
   test('is exact in the Atom feed', async ({ newsroom, anonymous }) => {
     const event = await newsroom.createLiveEvent();

@@ -1,12 +1,15 @@
+import type { ServerResponse } from 'node:http';
 import { pagingSchema } from '@pressrow/contract/field.schema';
 import { PAGE_SIZE } from '@pressrow/contract/limits';
 import { POST_PARAMETER } from '@pressrow/contract/post-rules';
 import type { Liveblog } from '@pressrow/contract/public.type';
 import { renderMissingPage, renderPage } from '@pressrow/embed/page';
 import { liveBlogPosting } from '@pressrow/embed/structured-data';
-import type { Request } from 'express';
+import type { RequestHandler } from 'express';
 import type { AppContext } from '../context.type';
 import { NotFoundError } from '../platform/http-error';
+import type { ReaderRequest } from '../platform/reader-router';
+import { parseQueryString } from '../platform/request';
 import { parseInput, parseUuid } from '../platform/validation';
 import { renderAtomFeed } from './atom-feed';
 import {
@@ -36,13 +39,15 @@ const DOCUMENTS = [
 
 async function getHostedPage(
   context: AppContext,
-  request: Request<{ embedKey: string }>,
+  request: ReaderRequest,
 ): Promise<EncodedResponse> {
   const channel = await context.live.channels.openByEmbedKey(
     request.params.embedKey,
   );
-  const { cursor } = parseInput(pagingSchema, { cursor: request.query.cursor });
-  const linkedPostId = parseUuid(request.query[POST_PARAMETER]);
+  const query = parseQueryString(request);
+  const cursor =
+    query.cursor && parseInput(pagingSchema, { cursor: query.cursor }).cursor;
+  const linkedPostId = parseUuid(query[POST_PARAMETER]);
   return channel.getCached(`page ${cursor} ${linkedPostId}`, async () => {
     // The liveblog is read first, so that catching up from its stamp also covers the two later reads.
     const liveblog = await getLiveblog(context, channel.eventId);
@@ -62,21 +67,33 @@ async function getHostedPage(
   });
 }
 
-export function registerHostedPages(context: AppContext): void {
-  const { api, live } = context;
+export function registerHostedPages(
+  context: AppContext,
+  setSecurityHeaders: RequestHandler,
+): void {
+  const { api, readerApi, live } = context;
 
-  api.get('/live/:embedKey', async (request, response) => {
-    try {
-      sendEncodedResponse(
-        request,
-        response,
-        await getHostedPage(context, request),
-      );
-    } catch (error) {
-      if (!(error instanceof NotFoundError)) throw error;
-      response.status(404).send(renderMissingPage());
-    }
-  });
+  readerApi.get(
+    '/live/:embedKey',
+    setSecurityHeaders,
+    async (request: ReaderRequest, response: ServerResponse) => {
+      try {
+        sendEncodedResponse(
+          request,
+          response,
+          await getHostedPage(context, request),
+        );
+      } catch (error) {
+        if (!(error instanceof NotFoundError)) throw error;
+        response
+          .writeHead(404, {
+            'Cache-Control': 'no-store',
+            'Content-Type': 'text/html; charset=utf-8',
+          })
+          .end(renderMissingPage());
+      }
+    },
+  );
 
   for (const { fileName, contentType, renderDocument } of DOCUMENTS) {
     api.get(`/live/:embedKey/${fileName}`, async (request, response) => {

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { StampedPage } from '@pressrow/contract/api.type';
 import {
   LISTED_STATES,
@@ -10,7 +11,6 @@ import {
 } from '@pressrow/contract/chat.type';
 import type { Paging } from '@pressrow/contract/field.schema';
 import type { EventActor } from '../accounts/access';
-import { hashToken } from '../platform/crypto';
 import type { Queryable } from '../platform/database';
 import { NotFoundError } from '../platform/http-error';
 import {
@@ -43,9 +43,8 @@ export function deriveMessageId(
   senderId: string,
   clientId: string,
 ): string {
-  return hashToken(`${eventId}:${senderId}:${clientId}`)
-    .toString('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+  const hex = hash('sha256', `${eventId}:${senderId}:${clientId}`);
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(12, 15)}-8${hex.slice(15, 18)}-${hex.slice(18, 30)}`;
 }
 
 /** Returns those of `messageIds` that are in the event, deleted ones included, in order of arrival. */

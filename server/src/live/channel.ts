@@ -84,6 +84,10 @@ export class Channel {
     return entry as Entry;
   }
 
+  clearCache(): void {
+    this.cache = createResponseCache();
+  }
+
   handleWrite(isBatched: boolean): void {
     this.writeCount++;
     if (isBatched) {
@@ -93,7 +97,7 @@ export class Channel {
       );
       this.tickTimer ??= setTimeout(() => this.refreshInBackground(), delayMs);
     } else {
-      this.cache = createResponseCache();
+      this.clearCache();
       this.refreshInBackground();
     }
   }
@@ -101,7 +105,7 @@ export class Channel {
   /** Takes the event's `latestStamp` from a query that started at `queriedAt`. This recovers from a lost NOTIFY. */
   handlePoll(latestStamp: number, queriedAt: number): void {
     if (queriedAt >= this.cacheExpiresAt) {
-      this.cache = createResponseCache();
+      this.clearCache();
       this.cacheExpiresAt = queriedAt + MAX_CACHE_AGE_MS;
     }
     if (latestStamp <= this.stamp)
@@ -164,7 +168,7 @@ export class Channel {
       connection.sendChanges(changesByRole[role]);
     }
     if (publicChanges.length === 0) return;
-    this.cache = createResponseCache();
+    this.clearCache();
     this.readers.enqueueChanges(publicChanges);
   }
 }

@@ -1,10 +1,10 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { stamp } from '@pressrow/contract/field.schema';
+import { sinceSchema } from '@pressrow/contract/field.schema';
 import {
   CHANGES_PER_REPLY,
   MAX_REPLIES_BEHIND,
 } from '@pressrow/contract/limits';
-import Joi from 'joi';
+import { LRUCache } from 'lru-cache';
 import type { AppContext } from '../context.type';
 import { NotFoundError } from '../platform/http-error';
 import { parseQueryString } from '../platform/request';
@@ -13,11 +13,21 @@ import { queryChanges } from './change.queries';
 import type { Channel } from './channel';
 import { encodeServerSentEvent, type Replay } from './reader-group';
 
-/** Without `since`, the stream starts at the present and replays nothing. */
-const streamQuerySchema = Joi.object<{ since: number }>({
-  since: stamp.default(Number.MAX_SAFE_INTEGER),
+/** A reconnecting audience sends the same few values, so each is validated only once. */
+const stampsByText = new LRUCache<string, number>({
+  max: 100,
+  memoMethod: since => parseInput(sinceSchema, { since }).since,
 });
 const MAX_REPLAY_ROWS = MAX_REPLIES_BEHIND * CHANGES_PER_REPLY;
+
+/** Without a stamp, the stream starts at the present and replays nothing. */
+function parseReaderStamp(request: IncomingMessage): number {
+  const since =
+    request.headers['last-event-id'] || parseQueryString(request).since;
+  return since === undefined
+    ? Number.MAX_SAFE_INTEGER
+    : stampsByText.memo(String(since));
+}
 
 async function loadReplay(
   { db, live }: AppContext,
@@ -44,9 +54,7 @@ export async function openReaderStream(
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
-  const { since } = parseInput(streamQuerySchema, {
-    since: request.headers['last-event-id'] || parseQueryString(request).since,
-  });
+  const since = parseReaderStamp(request);
   // Without chunked encoding, the same encoded bytes can be written directly to every socket.
   response.removeHeader('Transfer-Encoding');
   response.writeHead(200, {

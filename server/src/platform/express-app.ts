@@ -30,7 +30,8 @@ function createJsonParser(limit: string): RequestHandler {
 /** For routes that need no member's token. */
 export const parseSmallJsonBody = createJsonParser('64kb');
 
-function createSecurityHeaders(
+/** `frameOrigins` are the origins that a served page may load in a frame. */
+export function createSecurityHeaders(
   publicUrl: string,
   frameOrigins: string[],
 ): RequestHandler {
@@ -50,11 +51,10 @@ function createSecurityHeaders(
   });
 }
 
-/** `frameOrigins` are the origins that a served page may load in a frame. */
 export function createExpressApp(
   { settings, logger }: Platform,
   { api, rawApi }: Routers,
-  frameOrigins: string[],
+  setSecurityHeaders: RequestHandler,
 ): Express {
   const handleError: ErrorRequestHandler = (error, _request, response, _next) =>
     sendError(response, error, logger);
@@ -68,7 +68,7 @@ export function createExpressApp(
       if (READER_PATH.test(request.url)) next();
       else logRequest(request, response, next);
     })
-    .use(createSecurityHeaders(settings.PUBLIC_URL, frameOrigins))
+    .use(setSecurityHeaders)
     .use(cors({ maxAge: 7200 }))
     .use(rawApi)
     .use(['/public', '/auth'], parseSmallJsonBody)

@@ -9,7 +9,7 @@ export interface ReaderRequest extends IncomingMessage {
   body?: unknown;
 }
 
-const READER_API_PATH = /^\/(public\/|embed\.js)/;
+const READER_API_PATH = /^\/(public\/|live\/|embed\.js)/;
 
 /** The headers that Express's middleware adds to other routes. */
 export const CROSS_ORIGIN_HEADERS = {
@@ -24,6 +24,12 @@ export function createRequestListener(
   expressApp: RequestListener,
   logger: Logger,
 ): RequestListener {
+  const routeReaderRequest: RequestListener = (request, response) =>
+    readerApi(request as Request, response as Response, (error?: unknown) => {
+      if (error) sendError(response, error, logger);
+      else expressApp(request, response);
+    });
+
   return (request, response) => {
     // The router would answer a CORS preflight itself, without CORS headers.
     if (
@@ -31,9 +37,7 @@ export function createRequestListener(
       !READER_API_PATH.test(request.url ?? '')
     )
       return expressApp(request, response);
-    readerApi(request as Request, response as Response, (error?: unknown) => {
-      if (error) sendError(response, error, logger);
-      else expressApp(request, response);
-    });
+    // Reading every ready socket first and then writing the responses together takes less CPU than alternating.
+    setImmediate(routeReaderRequest, request, response);
   };
 }
