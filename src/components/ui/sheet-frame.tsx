@@ -30,7 +30,7 @@ export function SheetFrame({
   children,
 }: PropsWithChildren<SheetFrameProps>): ReactNode {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const notifyClosed = (): void => onClosed?.();
   // `onModalHide` fires before iOS has dismissed the view controller, and only iOS has `onDismiss`.
@@ -57,8 +57,16 @@ export function SheetFrame({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the sheet already has as padding.
+        keyboardVerticalOffset={-bottom}
         pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top + 24 }}
+        style={{
+          flex: 1,
+          justifyContent: 'flex-end',
+          paddingTop: top + 24,
+          paddingRight: right,
+          paddingLeft: left,
+        }}
       >
         <View
           className="w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-surface"
