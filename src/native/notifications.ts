@@ -25,6 +25,7 @@ export async function notify({
     title: asText(title),
     body: asText(body),
     data: { link },
+    ios: { sound: 'default' },
     android: {
       channelId,
       smallIcon: 'ic_notification',
