@@ -1,27 +1,20 @@
 import { SECOND } from '@pressrow/contract/time';
-import { AccessibilityInfo } from 'react-native';
 import { Toast } from 'toastify-react-native';
 import type { Action } from '@/src/types/ui.type';
 import { failureText } from './i18n';
 
-function show(
-  type: 'success' | 'error',
-  message: string,
-  action?: Action,
-): void {
-  Toast.show({
-    type,
-    text1: message,
-    props: { action },
-    visibilityTime: (action || type === 'error' ? 6 : 3) * SECOND,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
-}
+/** An error or a toast with an action uses the longer default of `Toasts`. */
+const CONFIRMATION_DURATION_MS = 3 * SECOND;
 
 export function showToast(message: string, action?: Action): void {
-  show('success', message, action);
+  Toast.show({
+    type: 'success',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? undefined : CONFIRMATION_DURATION_MS,
+  });
 }
 
 export function showFailure(failure: unknown): void {
-  show('error', failureText(failure));
+  Toast.show({ type: 'error', text1: failureText(failure), props: {} });
 }

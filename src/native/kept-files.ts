@@ -1,5 +1,4 @@
 import {
-  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -10,43 +9,38 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
 import { extensionOf, toPath } from './file-uri';
-import { withScratchFile } from './scratch';
-
-const KEPT = `${DocumentDirectoryPath}/kept`;
 
 /**
- * A name is a folder with one file in it. That file keeps its source's extension, by which iOS tells a
- * video's format, and has a new path after each `keep`, so `Image` never shows a cached older one.
+ * Each `name` is a directory with one file. That file keeps its source's extension, from which iOS infers a
+ * video's format, and has a new path after each `keepFile`, so `Image` never shows a cached older one.
  */
-function folderOf(name: string): string {
-  return `${KEPT}/${encodeURIComponent(name)}`;
+function getDirectory(name: string): string {
+  return `${DocumentDirectoryPath}/kept/${encodeURIComponent(name)}`;
 }
 
-export async function keep(uri: string, name: string): Promise<number> {
-  const folder = folderOf(name);
-  const file = uuid() + extensionOf(uri);
-  await mkdir(folder);
-  const replaced = await readdir(folder);
-
-  // Only a whole copy enters the folder, even if the app is killed meanwhile.
-  await withScratchFile(file, async copy => {
-    await copyFile(toPath(uri), copy);
-    await moveFile(copy, `${folder}/${file}`);
-  });
-  await Promise.all(replaced.map(older => unlink(`${folder}/${older}`)));
-  return (await stat(`${folder}/${file}`)).size;
+export async function keepFile(uri: string, name: string): Promise<number> {
+  const directory = getDirectory(name);
+  const path = `${directory}/${uuid()}${extensionOf(uri)}`;
+  await mkdir(directory);
+  const replacedFileNames = await readdir(directory);
+  // `copyFile` would need free space for a second copy of a video, and on Android it has a 1 KB buffer.
+  await moveFile(toPath(uri), path);
+  await Promise.all(
+    replacedFileNames.map(fileName => unlink(`${directory}/${fileName}`)),
+  );
+  return (await stat(path)).size;
 }
 
-export async function keptPath(name: string): Promise<string> {
-  const [file] = await readdir(folderOf(name));
-  if (!file) throw new Error(`No file is kept as ${name}`);
-  return `${folderOf(name)}/${file}`;
+export async function getKeptFilePath(name: string): Promise<string> {
+  const [fileName] = await readdir(getDirectory(name));
+  if (!fileName) throw new Error(`No file is kept as ${name}`);
+  return `${getDirectory(name)}/${fileName}`;
 }
 
-export async function removeKept(name: string): Promise<void> {
+export async function removeKeptFile(name: string): Promise<void> {
   try {
-    await unlink(folderOf(name));
+    await unlink(getDirectory(name));
   } catch (error) {
-    if (await exists(folderOf(name))) throw error;
+    if (await exists(getDirectory(name))) throw error;
   }
 }

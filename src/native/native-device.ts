@@ -12,12 +12,13 @@ import { Camera } from './camera.component';
 import { DatePicker } from './date-picker.component';
 import { pickDocument, saveAs } from './documents';
 import { toFileUri } from './file-uri';
-import { keep, keptPath, removeKept } from './kept-files';
+import { getKeptFilePath, keepFile, removeKeptFile } from './kept-files';
 import { keychain } from './keychain';
 import { links } from './links';
 import { fromGallery, recordVideo } from './media-pickers';
 import { clearNotifications, notify } from './notifications';
 import { permissions } from './permissions';
+import { screenReader } from './screen-reader';
 import { compressVideo, resizePhoto } from './shrink-media';
 import { storage } from './storage';
 import { foreground, online } from './system-state';
@@ -30,9 +31,9 @@ export const nativeDevice: Device = {
   keychain,
   storage,
   files: {
-    keep,
-    uriOf: async name => toFileUri(await keptPath(name)),
-    remove: removeKept,
+    keep: keepFile,
+    uriOf: async name => toFileUri(await getKeptFilePath(name)),
+    remove: removeKeptFile,
     uploadPiece,
     saveAs,
   },
@@ -42,6 +43,7 @@ export const nativeDevice: Device = {
   permissions,
   online,
   foreground,
+  screenReader,
   links,
   clipboard: {
     copy: async text => Clipboard.setString(text),

@@ -5,7 +5,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type { PieceUpload } from '@/src/types/device.type';
-import { keptPath } from './kept-files';
+import { getKeptFilePath } from './kept-files';
 import { withScratchFile } from './scratch';
 import { awaitReply, type UploadReply } from './upload-reply';
 
@@ -35,7 +35,7 @@ function put(filepath: string, piece: PieceUpload): Promise<UploadReply> {
 /** react-native-fs sends only whole files, so the piece becomes one. */
 export function uploadPiece(piece: PieceUpload): Promise<UploadReply> {
   return withScratchFile('piece', async path => {
-    const source = await keptPath(piece.name);
+    const source = await getKeptFilePath(piece.name);
     const bytes = await read(source, piece.length, piece.start, 'base64');
     await writeFile(path, bytes, 'base64');
     return put(path, piece);

@@ -59,7 +59,7 @@ export async function listStoredAttachmentIds({
   );
 }
 
-/** Copies `media` to permanent storage. A photo is resized now. A video is compressed later, so that posting does not wait. */
+/** Moves `media` to permanent storage. A photo is resized now. A video is compressed later, so that posting does not wait. */
 export async function importMedia(
   session: Session,
   media: CapturedMedia,

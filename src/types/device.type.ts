@@ -49,7 +49,7 @@ export interface PieceUpload {
 
 /** The app's own lasting folder. Files go by name, since the folder's path can change between launches. */
 export interface DeviceFiles {
-  /** Takes a file into the folder, replacing any of that name, and gives its size in bytes. */
+  /** Moves the temporary file at `uri` into the directory, replacing any file called `name`. Returns its size in bytes. */
   keep(uri: string, name: string): Promise<number>;
   /** An address that `Image`, `Video`, `resizePhoto` and `compressVideo` can read. Good until the app closes. */
   uriOf(name: string): Promise<string>;
@@ -141,6 +141,11 @@ export interface Device {
   };
   online: Observed<boolean>;
   foreground: Observed<boolean>;
+  screenReader: {
+    isEnabled: Observed<boolean>;
+    /** Speaks `message` after the current speech. Has no effect unless `isEnabled`. */
+    announce(message: string): void;
+  };
   links: {
     /** In the system's browser. */
     open(url: string): Promise<void>;

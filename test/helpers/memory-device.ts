@@ -91,6 +91,7 @@ export function createMemoryDevice(serverUrl: string, disk = createDisk()) {
     permissions: { request: async () => true, openSettings: async () => {} },
     online: createObservable(true),
     foreground: createObservable(true),
+    screenReader: { isEnabled: createObservable(false), announce: () => {} },
     links: { open: async () => {}, subscribe: links.subscribe },
     clipboard: { copy: async () => {}, read: async () => '' },
     notify: async () => {},

@@ -1,4 +1,5 @@
 import { version } from '@/package.json';
+import { createObservable } from '@/src/libs/observable';
 import type { Device } from '@/src/types/device.type';
 import { Camera } from './camera';
 import { DatePicker } from './date-picker';
@@ -27,6 +28,8 @@ export function browserDevice(defaultServerUrl: string): Device {
     permissions,
     online,
     foreground,
+    // A browser cannot detect a screen reader, and announces toasts by their ARIA role.
+    screenReader: { isEnabled: createObservable(false), announce: () => {} },
     links,
     clipboard: {
       copy: text => navigator.clipboard.writeText(text),
