@@ -29,6 +29,8 @@ CREATE TABLE members (
   UNIQUE (org_id, email)
 );
 CREATE INDEX ON members (user_id, org_id);
+CREATE INDEX ON members (org_id, position) WHERE status <> 'removed';
+CREATE INDEX ON members (org_id, role) WHERE status = 'active';
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -38,6 +40,7 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (expires_at);
 
 CREATE TABLE session_tokens (
   refresh_hash bytea PRIMARY KEY,

@@ -36,10 +36,14 @@ CREATE TABLE events (
   -- Stamp of the last change to this row.
   stamp bigint NOT NULL,
   -- The highest stamp given to any row of the event.
-  latest_stamp bigint NOT NULL
+  latest_stamp bigint NOT NULL,
+  -- Minutes since 1970. Indexed instead of `latest_stamp`, whose index would make every write update all indexes.
+  latest_minute bigint NOT NULL GENERATED ALWAYS AS (latest_stamp / 60000000) STORED
 );
 CREATE INDEX ON events (org_id, position);
-CREATE INDEX ON events (org_id) WHERE status = 'live';
+CREATE INDEX ON events (org_id, starts_at, position);
+CREATE INDEX ON events (org_id, latest_minute);
+CREATE INDEX ON events (org_id, status) WHERE status <> 'ended';
 CREATE INDEX ON events (starts_at) WHERE status = 'scheduled';
 CREATE INDEX ON events (ends_at) WHERE status = 'live';
 CREATE INDEX ON events (deleted_at) WHERE deleted_at IS NOT NULL;

@@ -64,6 +64,7 @@ CREATE TABLE social_sources (
 );
 -- Hashed because a feed URL can exceed the size limit of an index entry.
 CREATE UNIQUE INDEX ON social_sources (event_id, md5(key));
+CREATE INDEX ON social_sources (event_id) WHERE error IS NOT NULL;
 
 CREATE TABLE social_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -101,6 +102,8 @@ CREATE INDEX ON social_items (event_id, state, network, position) WHERE NOT is_r
 CREATE INDEX ON social_items (event_id, first_seen_at) WHERE is_auto_eligible;
 CREATE INDEX ON social_items (event_id) WHERE is_queued;
 CREATE INDEX ON social_items (verify_at) WHERE verify_at IS NOT NULL;
+CREATE INDEX ON social_items USING gin (event_id, normalize_search_text(author || ' ' || text) gin_trgm_ops)
+  WHERE state = 'added';
 
 -- Copies of an added item's images, because the networks' image URLs expire.
 CREATE TABLE social_images (

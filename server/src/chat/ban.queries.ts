@@ -19,9 +19,18 @@ export async function listBans(
   { orgId, eventId }: EventActor,
   { cursor = MAX_POSITION, limit }: Paging,
 ): Promise<Page<Ban>> {
+  const pageSql = 'ORDER BY position DESC LIMIT $5';
+  // One index range each, so that expired timeouts and other events' permanent bans are never read.
+  const rangeQueries = [
+    'expires_at IS NULL AND event_id = $2',
+    'expires_at IS NULL AND event_id IS NULL',
+    'expires_at > $3',
+  ].map(
+    rangeSql => `(SELECT * FROM bans
+      WHERE org_id = $1 AND ${rangeSql} AND is_ban_active(bans, $2, $3) AND position < $4 ${pageSql})`,
+  );
   const rows = await db.queryRows<Ban>(
-    `SELECT ${BAN_COLUMNS} FROM bans WHERE org_id = $1 AND is_ban_active(bans, $2, $3) AND position < $4
-     ORDER BY position DESC LIMIT $5`,
+    `SELECT ${BAN_COLUMNS} FROM (${rangeQueries.join(' UNION ALL ')}) bans ${pageSql}`,
     [orgId, eventId, clock.now(), cursor, limit + 1],
   );
   return buildPage(rows, limit);

@@ -5,6 +5,7 @@ import type { AppContext } from '../context.type';
 import { runEventTransaction } from '../live/event-transaction';
 import type { EventTransaction } from '../live/live.type';
 import { addMilliseconds } from '../platform/clock';
+import type { Queryable } from '../platform/database';
 import { NotFoundError } from '../platform/http-error';
 import { BAN_COLUMNS, listReaderBans } from './ban.queries';
 import { selectMessageIds, storeDecision } from './message-decision';
@@ -95,6 +96,25 @@ async function runInEvents(
     await runEventTransaction(context, id, callback, { includeDeleted: true });
 }
 
+/** Lists the events, apart from the actor's, in which `readerId` has a message or may be about to have one. */
+async function listOtherAffectedEvents(
+  db: Queryable,
+  { orgId, eventId }: EventActor,
+  readerId: string,
+): Promise<{ id: string }[]> {
+  const openEventsSql = `SELECT id FROM events WHERE org_id = $1 AND status <> 'ended'`;
+  // A locked event may yet commit a message that it accepted before the ban. Any later transaction sees the ban.
+  const lockedEvents = await db.queryRows<{ id: string }>(
+    `${openEventsSql} EXCEPT SELECT id FROM (${openEventsSql} FOR SHARE SKIP LOCKED) unlocked`,
+    [orgId],
+  );
+  // This is a second statement, so that its snapshot includes all commits up to that check.
+  return db.queryRows(
+    `SELECT event_id AS id FROM messages WHERE reader_id = $1 UNION SELECT unnest($2::uuid[]) EXCEPT SELECT $3::uuid`,
+    [readerId, lockedEvents.map(({ id }) => id), eventId],
+  );
+}
+
 /** Bans a reader and hides their messages wherever the ban applies. */
 export async function banReader(
   context: AppContext,
@@ -111,11 +131,10 @@ export async function banReader(
     },
   );
   if (ban.allEvents) {
-    // Open events are included because one may be about to commit a message that it accepted before the ban.
-    const otherEvents = await context.db.queryRows<{ id: string }>(
-      `SELECT id FROM events WHERE org_id = $1 AND id <> $2
-         AND ((status <> 'ended' AND deleted_at IS NULL) OR id IN (SELECT event_id FROM messages WHERE reader_id = $3))`,
-      [actor.orgId, actor.eventId, ban.readerId],
+    const otherEvents = await listOtherAffectedEvents(
+      context.db,
+      actor,
+      ban.readerId,
     );
     await runInEvents(context, otherEvents, transaction =>
       hideReaderMessages(transaction, ban),

@@ -134,3 +134,48 @@ test('an all-events ban that is lifted while it is being applied leaves nothing 
     (await chat.owner.get(`/events/${otherEvent.id}/messages`)).body.items,
   ).toMatchObject([{ state: 'live' }]);
 });
+
+test('an all-events ban hides a message that another event has not committed yet', async ({
+  server,
+  newsroom,
+  chat,
+}) => {
+  const otherEvent = await newsroom.createLiveEvent();
+  let banRequest;
+  await server.db.runTransaction(async db => {
+    await db.execute('SELECT FROM events WHERE id = $1 FOR NO KEY UPDATE', [
+      otherEvent.id,
+    ]);
+    await db.execute(
+      `INSERT INTO messages (id, event_id, reader_id, reader_name, text, state, created_at, stamp, created_stamp)
+       VALUES (gen_random_uuid(), $1, $2, 'Grum', 'Hello', 'pending', now(), 1, 1)`,
+      [otherEvent.id, chat.reader.id],
+    );
+    banRequest = chat.banReader({ allEvents: true });
+    await waitUntil(() =>
+      db.queryOptional(
+        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+      ),
+    );
+  });
+  await banRequest;
+  expect(
+    (await chat.owner.get(`/events/${otherEvent.id}/messages`)).body.items,
+  ).toMatchObject([{ state: 'hidden' }]);
+});
+
+test('the ban list has each ban that applies in the event, newest first', async ({
+  chat,
+  premoderatedChat: otherChat,
+}) => {
+  const eventBan = await chat.banReader();
+  const timeout = await chat.banReader({ minutes: 5 });
+  await otherChat.banReader();
+  await otherChat.banReader({ minutes: 5 });
+  const allEventsBan = await otherChat.banReader({ allEvents: true });
+  expect((await chat.owner.get(`${chat.eventPath}/bans`)).body.items).toEqual([
+    allEventsBan,
+    timeout,
+    eventBan,
+  ]);
+});

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../platform/database';
 
 /** Words that do not make a newsroom's name a different name, as in "Gazette Official". */
@@ -64,6 +65,12 @@ function buildComparisonKeys(name: string): string[] {
     .map(spelling => normalizeName(spelling).replace(STAFF_WORDS, ''));
 }
 
+/** Each new reader is compared with every member, so the members' keys are built only once. */
+const keysByReservedName = new LRUCache<string, string[]>({
+  max: 10_000,
+  memoMethod: buildComparisonKeys,
+});
+
 /** True if `name` can be mistaken for that of the organisation, an active member or a staff role. */
 export async function isNameReserved(
   db: Queryable,
@@ -73,14 +80,14 @@ export async function isNameReserved(
   if (!normalizeName(name)) return false;
   const rows = await db.queryRows<{ name: string }>(
     `SELECT name FROM organisations WHERE id = $1
-     UNION SELECT users.name FROM members JOIN users ON users.id = user_id WHERE org_id = $1 AND status = 'active'`,
+     UNION ALL SELECT (SELECT name FROM users WHERE users.id = user_id) FROM members WHERE org_id = $1 AND status = 'active'`,
     [orgId],
   );
   // A name that consists of staff words alone leaves one of the first two keys.
   const reservedKeys = new Set([
     '',
     'the',
-    ...rows.flatMap(row => buildComparisonKeys(row.name)),
+    ...rows.flatMap(row => keysByReservedName.memo(row.name)),
   ]);
   return buildComparisonKeys(name).some(key => reservedKeys.has(key));
 }

@@ -26,10 +26,12 @@ interface ActiveEventRow extends EventRow {
 /** Events that are live, have viewers, or changed in the last 30 seconds (stamps are in microseconds). */
 const ACTIVE_EVENTS_SQL = `
   SELECT ${EVENT_COLUMNS}, latest_stamp AS "latestStamp", count_live_viewers(id) AS "liveViewers" FROM events
-  WHERE org_id = ANY($1) AND (
-    (status = 'live' AND deleted_at IS NULL)
-    OR id IN (SELECT event_id FROM presence)
-    OR latest_stamp > (SELECT get_clock_stamp() - 30000000))`;
+  WHERE org_id = ANY($1) AND id = ANY(ARRAY(
+    SELECT id FROM events WHERE org_id = ANY($1) AND status = 'live' AND deleted_at IS NULL
+    UNION ALL SELECT event_id FROM presence
+    UNION ALL SELECT id FROM events WHERE org_id = ANY($1)
+      AND latest_minute >= extract(epoch FROM now() - interval '30 seconds')::bigint / 60
+      AND latest_stamp > (SELECT get_clock_stamp() - 30000000)))`;
 
 export function createEventChangeSource({
   settings,

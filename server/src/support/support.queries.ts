@@ -75,11 +75,12 @@ export async function listThreads(
     `SELECT org_id AS id, org_id AS "orgId", organisations.name AS "orgName", is_waiting AS "isWaiting", position,
        json_build_object('authorName', users.name, 'text', text, 'createdAt', format_iso(message.created_at))
          AS "lastMessage"
-     FROM support_threads
+     FROM (SELECT * FROM support_threads WHERE position < $1 AND ($3::boolean IS NULL OR is_waiting = $3)
+       ORDER BY position DESC LIMIT $2) thread
      JOIN support_messages message USING (org_id, position)
      JOIN organisations ON organisations.id = org_id
      JOIN users ON users.id = author_id
-     WHERE position < $1 AND ($3::boolean IS NULL OR is_waiting = $3) ORDER BY position DESC LIMIT $2`,
+     ORDER BY position DESC`,
     [cursor, limit + 1, waiting],
   );
   return buildPage(rows, limit);

@@ -217,7 +217,9 @@ async function pollSource(
 export function createSourcePollJob(context: AppContext): Job {
   return {
     name: POLL_JOB_NAME,
-    dueRowsSql: `SELECT social_sources.id FROM social_sources, events WHERE ${IS_DUE_SQL}`,
+    // The array makes PostgreSQL start from the open events, because the sources of ended events stay due.
+    dueRowsSql: `SELECT social_sources.id FROM social_sources, events
+      WHERE event_id = ANY(ARRAY(SELECT id FROM events WHERE status <> 'ended')) AND ${IS_DUE_SQL}`,
     processRow: sourceId => pollSource(context, sourceId),
   };
 }
