@@ -139,11 +139,11 @@ test('slow mode says how long to wait', async ({
   await sendInThread(room, 'First', 'Grum');
   await submitMessage(room, 'Second');
   await expect(room).toContainText(
-    /one message every 60 s\. Not sent\. Wait \d+ s/,
+    /one message every 60\ss\. Not sent\. Wait \d+\ss/,
   );
 });
 
-test('a reader can report a message', async ({
+test('a reader can report a message once they have entered a name', async ({
   server,
   newsroom,
   event,
@@ -151,6 +151,8 @@ test('a reader can report a message', async ({
 }) => {
   await (await createReader(server.url, event)).sendMessage('Go home');
   const room = getChatRoom(await openReader(event));
+  await clickButton(room, 'Report');
+  await expect(room).toContainText('Enter your name first');
   await getField(room, 'Your name').fill('Ana');
   await clickButton(room, 'Report');
   await expect(getButton(room, 'Reported')).toBeVisible();

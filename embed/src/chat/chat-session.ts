@@ -15,6 +15,8 @@ export interface ChatSession {
   /** Unsent text by post id, and under null for the chat room. */
   drafts: Map<string | null, NewReply>;
   sentMessages: SentMessageStore;
+  /** The messages known to be this reader's. A public message has no reader id, and names are not unique. */
+  ownMessageIds: Set<string>;
   getReader(): Reader | undefined;
   registerReader(name: string): Promise<void>;
   /** Posts `body` to `path` as the reader. Rejects with a `RequestError`. */
@@ -76,6 +78,7 @@ function createChatSession(feed: Feed, publisher: string): ChatSession {
   return {
     feed,
     sentMessages,
+    ownMessageIds: new Set(sentMessages.listMessages().map(({ id }) => id)),
     drafts: new Map(),
     getReader,
     registerReader,

@@ -28,7 +28,12 @@ export function MessageForm({ composer }: { composer: Composer }): VNode {
   }
 
   return (
-    <form class="composer" onSubmit={submitForm} onKeyDown={handleKeyDown}>
+    <form
+      class="composer"
+      noValidate
+      onSubmit={submitForm}
+      onKeyDown={handleKeyDown}
+    >
       <p class="small" aria-live="polite">
         {restriction && say(restriction, chatControls.slowModeSec)}{' '}
         <b>{composer.errorText}</b>

@@ -10,11 +10,12 @@ import type { ThreadMessage } from './sent-messages';
 
 interface Props {
   message: ThreadMessage;
+  isOwn: boolean;
   /** Resolves with whether the report was stored. */
   onReport(messageId: string): Promise<boolean>;
 }
 
-export function MessageRow({ message, onReport }: Props): VNode {
+export function MessageRow({ message, isOwn, onReport }: Props): VNode {
   const { id, state, fromPublisher, replyTo, createdAt } = message;
   const say = useWording(chatWording);
   const clock = useClock();
@@ -29,7 +30,7 @@ export function MessageRow({ message, onReport }: Props): VNode {
         ) : (
           <time dateTime={createdAt}>{clock.time(createdAt)}</time>
         )}
-        {!state && !fromPublisher && (
+        {!isOwn && !fromPublisher && (
           <button
             class="text-button"
             disabled={isReported}

@@ -42,6 +42,7 @@ export function Thread({ session, postId }: Props): VNode {
 
   const composer = useComposer(session, postId, message => {
     showNewest();
+    session.ownMessageIds.add(message.id);
     // The stream can deliver a message, and even its removal, before the response does.
     if (!thread.list?.outside.has(message.id))
       sentMessages.addMessage({
@@ -93,11 +94,12 @@ export function Thread({ session, postId }: Props): VNode {
       >
         <div>
           {(!list || list.next) && (
-            <p class="notice">
+            <div class="notice">
+              {status === 'failed' && <p>{say('loadFailed')}</p>}
               <button class="text-button" onClick={thread.loadPage}>
                 {sayLiveblog(LOAD_PHRASES[status])}
               </button>
-            </p>
+            </div>
           )}
           {list && messages.length === 0 && (
             <p class="notice">{say('empty')}</p>
@@ -107,6 +109,7 @@ export function Thread({ session, postId }: Props): VNode {
               <MessageRow
                 key={message.id}
                 message={message}
+                isOwn={session.ownMessageIds.has(message.id)}
                 onReport={composer.reportMessage}
               />
             ))}

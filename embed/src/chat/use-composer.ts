@@ -47,7 +47,12 @@ export function useComposer(
     sendRequest: () => Promise<unknown>,
   ): Promise<boolean> {
     const input = session.getReader() ? null : nameInput.current;
-    if (isBusy || input?.reportValidity() === false) return false;
+    if (isBusy) return false;
+    if (input && !input.value.trim()) {
+      setErrorText(say('missingName'));
+      input.focus();
+      return false;
+    }
     setIsBusy(true);
     setErrorText('');
     try {
