@@ -3,6 +3,7 @@ import {
   LISTED_STATES,
   MESSAGE_ACTIONS,
   MESSAGE_KINDS,
+  type BacklogApproval,
   type BulkAction,
   type MessageFilter,
   type NewBan,
@@ -17,6 +18,7 @@ import {
   paging,
   prose,
   search,
+  stamp,
   type Paging,
 } from './field.schema';
 import type { WordLists } from './flag.type';
@@ -63,6 +65,10 @@ export const messageFilterSchema = Joi.object<MessageFilter & Paging>({
 export const bulkActionSchema = Joi.object<BulkAction>({
   action: Joi.valid(...MESSAGE_ACTIONS).required(),
   ids: Joi.array().items(id).min(1).max(CHAT_LIMITS.bulkIds).required(),
+});
+
+export const backlogApprovalSchema = Joi.object<BacklogApproval>({
+  upToStamp: stamp.required(),
 });
 
 export const newBanSchema = Joi.object<NewBan>({

@@ -75,6 +75,8 @@ export interface MessageFilter {
 export interface MessageCounts extends Record<ListedState, number> {
   flaggedPending: number;
   flaggedLive: number;
+  /** Pending messages that have no flag and no decision. */
+  backlog: number;
   /** Reader messages in any state. */
   received: number;
 }
@@ -92,6 +94,17 @@ export interface BulkResult {
   /** The current version of every message that was found, refused ones included. */
   items: ChatMessage[];
   refused: { id: string; code: string; message: string }[];
+}
+
+export interface BacklogApproval {
+  /** The `stamp` of the page whose `counts.backlog` the member confirmed. Messages that arrived later stay pending. */
+  upToStamp: number;
+}
+
+export interface BacklogResult {
+  approvedCount: number;
+  /** Repeat the request to approve the rest. */
+  more: boolean;
 }
 
 export interface Reader {

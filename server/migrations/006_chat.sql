@@ -53,6 +53,7 @@ CREATE TABLE messages (
   decision text,
   decided_by uuid REFERENCES users,
   decided_at timestamptz,
+  is_backlog boolean NOT NULL GENERATED ALWAYS AS (state = 'pending' AND NOT is_flagged AND decision IS NULL) STORED,
   created_at timestamptz NOT NULL,
   -- When the sender's burst allowance is full again, counting this message.
   rate_limit_reset_at timestamptz,
@@ -67,6 +68,7 @@ CREATE INDEX ON messages (event_id, stamp) WHERE published_stamp IS NOT NULL;
 CREATE INDEX ON messages (event_id, state, position) WHERE post_id IS NULL;
 CREATE INDEX ON messages (event_id, state, position) WHERE post_id IS NOT NULL;
 CREATE INDEX ON messages (event_id, state, position) WHERE is_flagged;
+CREATE INDEX ON messages (event_id, created_stamp) WHERE is_backlog;
 CREATE INDEX ON messages (post_id, state, position) WHERE post_id IS NOT NULL;
 CREATE INDEX ON messages (reader_id, event_id, created_stamp);
 CREATE INDEX ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
@@ -90,7 +92,8 @@ CREATE TABLE message_counts (
   live integer NOT NULL,
   hidden integer NOT NULL,
   flagged_pending integer NOT NULL,
-  flagged_live integer NOT NULL
+  flagged_live integer NOT NULL,
+  backlog integer NOT NULL
 );
 
 -- Adds the transition table `changed_rows` to the counts, multiplied by the trigger's argument (1 or -1).
@@ -105,7 +108,8 @@ BEGIN
     factor * count(*) FILTER (WHERE state = 'live'),
     factor * count(*) FILTER (WHERE state = 'hidden'),
     factor * count(*) FILTER (WHERE state = 'pending' AND is_flagged),
-    factor * count(*) FILTER (WHERE state = 'live' AND is_flagged)
+    factor * count(*) FILTER (WHERE state = 'live' AND is_flagged),
+    factor * count(*) FILTER (WHERE is_backlog)
   FROM changed_rows, unnest(ARRAY[event_id, post_id]) scope_id
   WHERE scope_id IS NOT NULL
   GROUP BY scope_id, event_id
@@ -115,7 +119,8 @@ BEGIN
     live = counts.live + excluded.live,
     hidden = counts.hidden + excluded.hidden,
     flagged_pending = counts.flagged_pending + excluded.flagged_pending,
-    flagged_live = counts.flagged_live + excluded.flagged_live;
+    flagged_live = counts.flagged_live + excluded.flagged_live,
+    backlog = counts.backlog + excluded.backlog;
   RETURN NULL;
 END $$;
 

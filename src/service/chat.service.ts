@@ -1,5 +1,7 @@
 import type { Page, PageQuery } from '@pressrow/contract/api.type';
 import type {
+  BacklogApproval,
+  BacklogResult,
   Ban,
   BulkAction,
   BulkResult,
@@ -34,6 +36,14 @@ export function sendBulkAction(
   return socket.connection.current() === 'ready'
     ? (socket.request('chat.action', bulkAction) as Promise<BulkResult>)
     : api.post(`/events/${eventId}/messages/bulk`, bulkAction);
+}
+
+export function approveBacklog(
+  api: Api,
+  eventId: string,
+  approval: BacklogApproval,
+): Promise<BacklogResult> {
+  return api.post(`/events/${eventId}/messages/approve-backlog`, approval);
 }
 
 export function sendReply(

@@ -8,7 +8,12 @@ import type { Api } from './api.service';
 import { fetchMessages } from './chat.service';
 import type { EventFeed } from './event-feed.service';
 
-type ObservedCounts = Observed<MessageCounts | null>;
+export interface StampedCounts extends MessageCounts {
+  /** The event's stamp when the counts were read. */
+  stamp: number;
+}
+
+type ObservedCounts = Observed<StampedCounts | null>;
 
 const countsByFeed = new WeakMap<EventFeed, ObservedCounts>();
 
@@ -18,17 +23,15 @@ function createMessageCounts(
   feed: EventFeed,
   eventId: string,
 ): ObservedCounts {
-  const counts = createObservable<MessageCounts | null>(null);
-  let countsStamp = 0;
+  const counts = createObservable<StampedCounts | null>(null);
   const refreshCounts = throttle(async () => {
     // After a failure the last counts stay until the next change or reconnect.
     const page = await fetchMessages(api, eventId, {
       state: 'pending',
       limit: 1,
     }).catch(() => null);
-    if (!page || page.stamp <= countsStamp) return;
-    countsStamp = page.stamp;
-    counts.set(page.counts);
+    if (!page || page.stamp <= (counts.current()?.stamp ?? 0)) return;
+    counts.set({ ...page.counts, stamp: page.stamp });
   }, SECOND);
 
   feed.listen(changes => {

@@ -30,6 +30,8 @@ export interface MessageQueue
   setHoldReason(reason: HoldReason, isActive: boolean): void;
   /** Inserts the new messages and drops the rows that colleagues decided. */
   releaseList(): Promise<void>;
+  /** Releases the list unless the moderator is using it. */
+  releaseIfIdle(): void;
   /** Shows `messages` instead of their stored versions until the returned function is called. */
   applyOptimistic(messages: ChatMessage[]): () => void;
 }
@@ -206,6 +208,7 @@ export function createMessageQueue(
     isHeld = true;
     clearTimeout(idleTimer);
     idleTimer = setTimeout(() => {
+      idleTimer = undefined;
       if (holdReasons.size === 0 && deferredChanges.size === 0)
         void releaseList();
     }, IDLE_TIMEOUT_MS);
@@ -215,6 +218,9 @@ export function createMessageQueue(
     newCount,
     holdList,
     releaseList,
+    releaseIfIdle() {
+      if (!idleTimer && holdReasons.size === 0) void releaseList();
+    },
     current: view.current,
     subscribe(listener) {
       const subscriptions = [

@@ -139,3 +139,18 @@ test('an oldest-first list grows at its end, up to 100 rows', async () => {
     Array.from({ length: 100 }, (_, index) => index + 1),
   );
 });
+
+test.for([
+  { idleMs: 0, expectedIds: [1] },
+  { idleMs: 3000, expectedIds: [2, 1] },
+])(
+  'releaseIfIdle after $idleMs ms without a touch lists $expectedIds',
+  async ({ idleMs, expectedIds }) => {
+    const queue = await openQueue(1);
+    queue.holdList();
+    await queue.addMessages(1);
+    await vi.advanceTimersByTimeAsync(idleMs);
+    queue.releaseIfIdle();
+    expect(queue.listIds()).toEqual(expectedIds);
+  },
+);

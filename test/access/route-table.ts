@@ -155,6 +155,10 @@ export const ROUTE_TABLE: Record<string, Entry> = {
     'moderator',
     ({ messageId }) => ({ action: 'hide', ids: [messageId] }),
   ],
+  'POST /events/:id/messages/approve-backlog': [
+    'moderator',
+    () => ({ upToStamp: 1 }),
+  ],
   'POST /messages/:id/approve': ['moderator'],
   'POST /messages/:id/unapprove': ['moderator'],
   'POST /messages/:id/hide': ['moderator'],

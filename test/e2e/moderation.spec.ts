@@ -250,6 +250,21 @@ test('a bulk approval loads the next page while flagged messages fill the screen
   }).toPass();
 });
 
+test('one confirmation approves a backlog that takes several requests', async ({
+  server,
+  newsroom,
+  openApp,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  await insertMessages(server.db, event.id, 300, 'pending');
+  const app = await openApp(newsroom.owner);
+  await openConsole(app, event, 'Chat');
+  await clickButton(app, 'Approve 285 unflagged');
+  await clickSheetButton(app, 'Approve 285');
+  await expect(app.getByRole('tab', { name: 'Live 285' })).toBeVisible();
+  await expect(app.getByRole('tab', { name: 'Pending 15' })).toBeVisible();
+});
+
 test('opening the chat clears the unread count in the events list', async ({
   server,
   newsroom,

@@ -1,4 +1,5 @@
 import {
+  backlogApprovalSchema,
   bulkActionSchema,
   chatControlsSchema,
   messageFilterSchema,
@@ -23,6 +24,7 @@ import { loadStampedPage } from '../live/change.queries';
 import { getEventForUser } from '../events/event.queries';
 import { updateEventRow } from '../events/event.service';
 import { parseInput } from '../platform/validation';
+import { createBacklogApprover } from './backlog.service';
 import { listBans } from './ban.queries';
 import { banReader, liftBan } from './ban.service';
 import { handleChatAction } from './chat-action';
@@ -44,6 +46,7 @@ const BAN_RESOURCE = defineOrgResource('ban', 'bans');
 
 function registerMessageRoutes(context: AppContext): void {
   const { api, db } = context;
+  const approveBacklog = createBacklogApprover(context);
 
   async function authorizeMessage(
     request: Request,
@@ -75,6 +78,15 @@ function registerMessageRoutes(context: AppContext): void {
     const bulkAction = parseInput(bulkActionSchema, request.body);
     response.json(await moderateMessages(context, actor, bulkAction));
   });
+
+  api.post(
+    '/events/:id/messages/approve-backlog',
+    async (request, response) => {
+      const actor = await authorizeEvent(context, request, 'chat.moderate');
+      const approval = parseInput(backlogApprovalSchema, request.body);
+      response.json(await approveBacklog(actor, approval));
+    },
+  );
 
   for (const action of MESSAGE_ACTIONS.filter(name => name !== 'delete')) {
     api.post(`/messages/:id/${action}`, async (request, response) => {

@@ -19,6 +19,7 @@ import {
   MAX_POSITION,
 } from '../platform/pagination';
 import { MESSAGE_COLUMNS, toPublicMessage } from './message.projection';
+import { findWindowEnd, hasTrigram } from './search-window';
 
 interface PageRow {
   rows: ChatMessage[];
@@ -26,7 +27,11 @@ interface PageRow {
 }
 
 const KIND_SQL = { chat: 'post_id IS NULL', comment: 'post_id IS NOT NULL' };
-const COUNTS_SQL = `SELECT received, pending, live, hidden, flagged_pending AS "flaggedPending", flagged_live AS "flaggedLive"
+const ORDERS = {
+  oldest: { comparison: '>', direction: 'ASC', firstCursor: 0 },
+  newest: { comparison: '<', direction: 'DESC', firstCursor: MAX_POSITION },
+} as const;
+const COUNTS_SQL = `SELECT received, pending, live, hidden, backlog, flagged_pending AS "flaggedPending", flagged_live AS "flaggedLive"
   FROM message_counts WHERE scope_id = $1`;
 const ZERO_COUNTS: MessageCounts = {
   received: 0,
@@ -35,6 +40,7 @@ const ZERO_COUNTS: MessageCounts = {
   hidden: 0,
   flaggedPending: 0,
   flaggedLive: 0,
+  backlog: 0,
 };
 
 /** Returns the same UUID for every repeat of a request, even one that was dropped and never stored. */
@@ -69,6 +75,7 @@ export async function getMessage(
   return message;
 }
 
+/** A search that no index covers reads one window of rows, so its page can be short or empty and still have a `next`. */
 export async function listMessages(
   db: Queryable,
   eventId: string,
@@ -78,23 +85,36 @@ export async function listMessages(
     flagged,
     readerId,
     q: searchTerm,
-    order,
+    order = 'newest',
     cursor,
     limit,
   }: MessageFilter & Paging,
 ): Promise<MessagePage> {
-  const [comparison, direction, firstCursor] =
-    order === 'oldest' ? ['>', 'ASC', 0] : ['<', 'DESC', MAX_POSITION];
+  const { comparison, direction, firstCursor } = ORDERS[order];
   const pageSql = `ORDER BY position ${direction} LIMIT $3`;
   // One index range for each state and kind, so that no filter scans rows of the others.
-  const rangeQueries = (state ? [state] : LISTED_STATES).flatMap(rangeState =>
-    (kind ? [kind] : MESSAGE_KINDS).map(
-      rangeKind => `(SELECT * FROM messages
-        WHERE event_id = $1 AND state = '${rangeState}' AND ${KIND_SQL[rangeKind]} AND position ${comparison} $2
-          AND (NOT $4 OR is_flagged) AND ($5::uuid IS NULL OR reader_id = $5)
-          AND ($6::text IS NULL OR search_text LIKE build_like_pattern($6))
-        ${pageSql})`,
-    ),
+  const rangeConditions = (state ? [state] : LISTED_STATES).flatMap(
+    rangeState =>
+      (kind ? [kind] : MESSAGE_KINDS).map(
+        rangeKind =>
+          `event_id = $1 AND state = '${rangeState}' AND ${KIND_SQL[rangeKind]} AND position ${comparison} $2`,
+      ),
+  );
+  const windowEnd =
+    searchTerm && !hasTrigram(searchTerm)
+      ? await findWindowEnd(db, {
+          eventId,
+          cursor: cursor ?? firstCursor,
+          rangeConditions,
+          direction,
+        })
+      : undefined;
+  const rangeQueries = rangeConditions.map(
+    condition => `(SELECT * FROM messages
+      WHERE ${condition} AND (NOT $4 OR is_flagged) AND ($5::uuid IS NULL OR reader_id = $5)
+        AND ($6::text IS NULL OR search_text LIKE build_like_pattern($6))
+        AND ($7::bigint IS NULL OR NOT position ${comparison} $7)
+      ${pageSql})`,
   );
   const rowsSql = `SELECT ${MESSAGE_COLUMNS} FROM (${rangeQueries.join(' UNION ALL ')}) messages ${pageSql}`;
   const { rows, stamp, counts } = await db.queryOne<
@@ -109,9 +129,16 @@ export async function listMessages(
       flagged === true,
       readerId,
       searchTerm || null,
+      windowEnd,
     ],
   );
-  return { ...buildPage(rows, limit), stamp, counts: counts[0] ?? ZERO_COUNTS };
+  const { items, next } = buildPage(rows, limit);
+  return {
+    items,
+    next: next ?? windowEnd?.toString() ?? null,
+    stamp,
+    counts: counts[0] ?? ZERO_COUNTS,
+  };
 }
 
 export async function listPublicMessages(

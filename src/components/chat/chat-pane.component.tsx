@@ -16,6 +16,7 @@ import { createMessageQueue } from '@/src/service/message-queue.service';
 import { useEvents } from '@/src/store/useEvents';
 import { useObserved } from '@/src/store/useObserved';
 import type { PaneProps } from '@/src/types/console.type';
+import { BacklogBar } from './backlog-bar.component';
 import { ChatMenu } from './chat-menu.component';
 import { ChatSettings, type SettingsSheet } from './chat-settings.component';
 import { ChatToolbar, SearchToolbar } from './chat-toolbar.component';
@@ -155,6 +156,15 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
         onOpen={setOpenMessage}
         onToggleSelected={toggleSelected}
         onCommand={runCommand}
+      />
+      <BacklogBar
+        isOffered={
+          filter.state === 'pending' &&
+          !filter.kind &&
+          !selectedIds &&
+          !replyTarget
+        }
+        onApproved={queue.releaseIfIdle}
       />
       <ChatSettings sheet={settingsSheet} onChangeSheet={setSettingsSheet} />
       {selectedIds && (

@@ -28,6 +28,7 @@ function RestrictionBanner({ onChange }: { onChange(): void }): ReactNode {
   if (chatControls.slowModeSec === 0) return null;
   return (
     <Banner
+      tone="muted"
       icon="clock-o"
       message={t('chat.status.slowMode', { count: chatControls.slowModeSec })}
       action={action}

@@ -74,7 +74,11 @@ export const MessageRow = memo(function MessageRow({
           }
         >
           <View className="flex-row items-baseline gap-2">
-            <Text variant="strong" numberOfLines={1} className="max-w-[60%]">
+            <Text
+              variant="strong"
+              numberOfLines={1}
+              className="max-w-[60%] shrink-0"
+            >
               {message.readerName}
             </Text>
             <ContextLine>
