@@ -24,8 +24,10 @@ CREATE TABLE bans (
   expires_at timestamptz
 );
 CREATE INDEX ON bans (reader_id);
-CREATE INDEX ON bans (org_id, position);
 CREATE INDEX ON bans (event_id);
+CREATE INDEX ON bans (event_id, position) WHERE expires_at IS NULL;
+CREATE INDEX ON bans (org_id, position) WHERE expires_at IS NULL AND event_id IS NULL;
+CREATE INDEX ON bans (org_id, expires_at) WHERE expires_at IS NOT NULL;
 
 CREATE FUNCTION is_ban_active(ban bans, target_event_id uuid, at_time timestamptz) RETURNS boolean IMMUTABLE PARALLEL SAFE
 RETURN ((ban).event_id IS NULL OR (ban).event_id = target_event_id)
@@ -67,14 +69,16 @@ CREATE INDEX ON messages (event_id, stamp);
 CREATE INDEX ON messages (event_id, stamp) WHERE published_stamp IS NOT NULL;
 CREATE INDEX ON messages (event_id, state, position) WHERE post_id IS NULL;
 CREATE INDEX ON messages (event_id, state, position) WHERE post_id IS NOT NULL;
-CREATE INDEX ON messages (event_id, state, position) WHERE is_flagged;
+CREATE INDEX ON messages (event_id, state, position) WHERE is_flagged AND post_id IS NULL;
+CREATE INDEX ON messages (event_id, state, position) WHERE is_flagged AND post_id IS NOT NULL;
 CREATE INDEX ON messages (event_id, created_stamp) WHERE is_backlog;
 CREATE INDEX ON messages (post_id, state, position) WHERE post_id IS NOT NULL;
 CREATE INDEX ON messages (reader_id, event_id, created_stamp);
 CREATE INDEX ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
 CREATE INDEX ON messages (hidden_by_ban_id) WHERE hidden_by_ban_id IS NOT NULL;
--- The pending list is merged under the event's lock, so a small one keeps posts from waiting.
-CREATE INDEX ON messages USING gin (event_id, search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+-- `startSearchIndexMerge` empties the pending list long before it reaches this limit, which is in kB.
+CREATE INDEX messages_search_index ON messages USING gin (event_id, search_text gin_trgm_ops)
+  WITH (gin_pending_list_limit = 16384);
 
 ALTER TABLE posts
   ADD quoted_message_id uuid,
@@ -95,6 +99,7 @@ CREATE TABLE message_counts (
   flagged_live integer NOT NULL,
   backlog integer NOT NULL
 );
+CREATE INDEX ON message_counts (event_id);
 
 -- Adds the transition table `changed_rows` to the counts, multiplied by the trigger's argument (1 or -1).
 CREATE FUNCTION update_message_counts() RETURNS trigger LANGUAGE plpgsql AS $$

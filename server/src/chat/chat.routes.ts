@@ -38,6 +38,7 @@ import {
 } from './moderation.service';
 import { registerReaderRoutes } from './reader.routes';
 import { getReaderRecord } from './reader.service';
+import { startSearchIndexMerge } from './search-index';
 import { getWordLists } from './word-list.queries';
 import { saveWordLists } from './word-list.service';
 
@@ -187,6 +188,7 @@ export function registerChat(context: AppContext): void {
     handleRequest: (connection, data) =>
       handleChatAction(context, connection, data),
   });
+  context.backgroundTasks.push(() => startSearchIndexMerge(context));
   registerReaderRoutes(context);
   registerMessageRoutes(context);
   registerBanRoutes(context);

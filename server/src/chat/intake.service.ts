@@ -76,8 +76,11 @@ async function storeBatch(
     senders.set(readerId, updatedSender);
     receipts.set(id, receipt);
     accepted.push({
-      ...message,
-      ...receipt,
+      id,
+      readerId,
+      postId,
+      text,
+      state: receipt.state,
       readerName: sender.name,
       // A match that ends inside a surrogate pair is invalid as jsonb, and would fail the whole batch.
       flagReasons: flagReasons.map(({ rule, match }) => ({

@@ -56,8 +56,9 @@ export function buildClientConfig(databaseUrl: string): pg.ClientConfig {
     query_timeout: 20 * SECOND,
     // Releases an event's row lock when the process that holds it loses its network.
     idle_in_transaction_session_timeout: 30 * SECOND,
-    // JIT compilation takes longer than any of these queries runs.
-    options: '-c jit=off',
+    // JIT compilation takes longer than any of these queries runs. The default `random_page_cost` of 4 suits
+    // spinning disks, and makes PostgreSQL scan tens of thousands of rows to find a hundred by id.
+    options: '-c jit=off -c random_page_cost=1.1',
   };
 }
 
