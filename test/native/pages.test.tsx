@@ -52,21 +52,23 @@ async function renderApp(login?: 'owner' | 'staff') {
   return device;
 }
 
-/** Waits for an element whose text or accessibility label is `label`, in the top modal if one is open. */
-function findElement(label: Label) {
-  return waitFor(() => {
-    const scope = within(
-      screen.queryAllByTestId('modal').at(-1) ?? screen.root,
-    );
-    const element =
-      scope.queryAllByText(label)[0] ?? scope.queryAllByLabelText(label)[0];
-    if (!element) throw new Error(`No element has the text or label ${label}`);
-    return element;
-  });
+/** Returns the element whose text or accessibility label is `label`, in the top modal if one is open. */
+function getElement(label: Label) {
+  const scope = within(screen.queryAllByTestId('modal').at(-1) ?? screen.root);
+  const element =
+    scope.queryAllByText(label)[0] ?? scope.queryAllByLabelText(label)[0];
+  if (!element) throw new Error(`No element has the text or label ${label}`);
+  return element;
 }
 
+function findElement(label: Label) {
+  return waitFor(() => getElement(label));
+}
+
+/** Finds and presses in one tick: `fireEvent` silently ignores an element that has been unmounted since it was found. */
 async function pressElements(labels: Label[]) {
-  for (const label of labels) fireEvent.press(await findElement(label));
+  for (const label of labels)
+    await waitFor(() => void fireEvent.press(getElement(label)));
 }
 
 /** A browser shows such strings, but React Native throws. */
