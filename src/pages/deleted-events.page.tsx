@@ -3,8 +3,9 @@ import { PURGE_AFTER_DAYS } from '@pressrow/contract/limits';
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { restoreEvent } from '@/src/components/events/event-actions';
-import { Button, IconButton } from '@/src/components/ui/button';
+import { Button } from '@/src/components/ui/button';
 import { ListRow } from '@/src/components/ui/list-row';
 import { PagedList } from '@/src/components/ui/paged-list';
 import { Screen } from '@/src/components/ui/screen';
@@ -38,24 +39,26 @@ function DeletedEventRow({ event }: { event: LiveEvent }): ReactNode {
       subtitle={t('events.deleted.until', {
         day: formatDay(moment(event.deletedAt).add(PURGE_AFTER_DAYS, 'days')),
       })}
-      actions={
-        <>
+    >
+      <View className="flex-row flex-wrap gap-2 pt-2">
+        <Button
+          variant="soft"
+          size="small"
+          icon="undo"
+          label={t('events.deleted.restore')}
+          onPress={() => restoreEvent(event.id).catch(showFailure)}
+        />
+        {mayPurge && (
           <Button
-            variant="soft"
+            variant="soft-danger"
             size="small"
-            label={t('events.deleted.restore')}
-            onPress={() => restoreEvent(event.id).catch(showFailure)}
+            icon="trash-o"
+            label={t('events.deleted.purge')}
+            onPress={() => confirmPurge().catch(showFailure)}
           />
-          {mayPurge && (
-            <IconButton
-              icon="trash-o"
-              label={t('events.deleted.purge')}
-              onPress={() => confirmPurge().catch(showFailure)}
-            />
-          )}
-        </>
-      }
-    />
+        )}
+      </View>
+    </ListRow>
   );
 }
 

@@ -19,7 +19,11 @@ export function EventFormPage({ route }: PageProps<'EventForm'>): ReactNode {
   const { t } = useTranslation();
   const { api } = useNewsroom().session;
   const mayManage = useMay('events.manage');
-  const { eventId = '', matchId } = route.params ?? {};
+  const {
+    eventId = '',
+    matchId,
+    tab: initialTab = 'details',
+  } = route.params ?? {};
   const matchRequest = useMatch(matchId);
   const eventRequest = useRequest(
     useCallback(
@@ -28,8 +32,7 @@ export function EventFormPage({ route }: PageProps<'EventForm'>): ReactNode {
     ),
   );
   const event = useListedEvent(eventId) ?? eventRequest.data ?? undefined;
-  const [selectedTab, setSelectedTab] =
-    useState<(typeof TABS)[number]>('details');
+  const [selectedTab, setSelectedTab] = useState(initialTab);
 
   const existingEventTitle = t(mayManage ? 'events.edit' : 'events.details');
   const title = eventId ? existingEventTitle : t('events.new');

@@ -28,7 +28,7 @@ export function OrganisationsPage({
   return (
     <Screen title={t('auth.organisations.title')}>
       {me?.memberships.length ? (
-        <ScrollView>
+        <ScrollView contentContainerClassName="grow">
           <SectionTitle>{t('auth.organisations.hint')}</SectionTitle>
           {me.memberships.map(({ orgId, orgName, role }) => (
             <ListRow
@@ -48,17 +48,21 @@ export function OrganisationsPage({
             />
           ))}
           {me.isStaff && <InboxLinkRow />}
+          <View className="grow justify-end p-4 md:grow-0">
+            <AccountActions />
+          </View>
         </ScrollView>
       ) : (
         <EmptyState
           icon="building-o"
           title={t('auth.organisations.none')}
           hint={t('auth.organisations.noneHint', { email: me?.email })}
-        />
+        >
+          <View className="self-stretch pt-3">
+            <AccountActions />
+          </View>
+        </EmptyState>
       )}
-      <View className="p-4">
-        <AccountActions />
-      </View>
     </Screen>
   );
 }

@@ -23,7 +23,6 @@ export function StaffInboxPage(): ReactNode {
         onPress: () => navigation.navigate('Profile'),
       }}
     >
-      <OfflineBanner />
       <TopTabs>
         <TopTab
           label={t('support.inbox.waiting')}
@@ -36,6 +35,7 @@ export function StaffInboxPage(): ReactNode {
           onPress={() => setIsWaiting(false)}
         />
       </TopTabs>
+      <OfflineBanner />
       <ThreadList session={session} isWaiting={isWaiting} />
     </Screen>
   );

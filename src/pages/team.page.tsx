@@ -44,6 +44,9 @@ export function TeamPage({ navigation }: PageProps<'Team'>): ReactNode {
       {!mayManage && (
         <Banner tone="muted" icon="lock" message={t('team.readOnly')} />
       )}
+      {mayManage && members.items?.length === 1 && (
+        <Banner icon="users" message={t('team.onlyMember')} />
+      )}
       <PagedList
         list={members}
         empty={<EmptyState icon="users" title={t('team.empty')} />}

@@ -22,7 +22,9 @@ export type StackRoutes = {
   Organisations: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** Edits `eventId`, or creates an event, optionally for the match `matchId`. */
-  EventForm: { eventId?: string; matchId?: string } | undefined;
+  EventForm:
+    | { eventId?: string; matchId?: string; tab?: 'details' | 'embed' }
+    | undefined;
   DeletedEvents: undefined;
   Console: { eventId: string; tab?: string };
   PostEditor: { row: TimelineRow };

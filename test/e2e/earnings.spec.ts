@@ -56,6 +56,16 @@ test('Earnings shows the partner status, the balances and the monthly rows', asy
   await expectAccessible(app);
 });
 
+test('an organisation that is not a partner is led to Support', async ({
+  newsroom,
+  openApp,
+}) => {
+  const app = await openApp(newsroom.owner);
+  await openEarnings(app);
+  await app.getByRole('button', { name: 'Not a partner yet' }).click();
+  await expect(app.getByText('How can we help?')).toBeVisible();
+});
+
 test('the owner saves payout details in the web view', async ({
   newsroom,
   openApp,
@@ -73,7 +83,7 @@ test('the owner saves payout details in the web view', async ({
   await expect(app.getByText('Payouts go to Gazette Ltd')).toBeVisible();
 });
 
-test('the payout page offers a retry when offline', async ({
+test('a page that failed to load offline loads when the device reconnects', async ({
   newsroom,
   openApp,
 }) => {
@@ -84,7 +94,6 @@ test('the payout page offers a retry when offline', async ({
   await clickButton(app, 'Set up payouts');
   await expect(app.getByText('You’re offline')).toBeVisible();
   await flipSwitches(app, { airplane: false });
-  await clickButton(app, 'Try again');
   await expect(app.getByTitle('Payout details')).toBeVisible();
 });
 

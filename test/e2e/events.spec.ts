@@ -9,6 +9,7 @@ import {
   getButton,
   getField,
   openConsole,
+  PHONE,
   test,
 } from './fixtures';
 
@@ -56,10 +57,23 @@ test('the Embed tab copies the snippet', async ({ newsroom, openApp }) => {
   const event = await newsroom.createEvent();
   const app = await openApp(newsroom.owner);
   await clickButton(app, `Actions for ${event.title}`);
-  await clickSheetButton(app, 'Edit event');
-  await app.getByRole('tab', { name: 'Embed' }).click();
+  await clickSheetButton(app, 'Embed on your site');
   await clickButton(app, 'Copy snippet');
   await expect.poll(() => clipboardOf(app)).toBe(event.embedSnippet);
+});
+
+test('Save scrolls with the form on a phone in landscape', async ({
+  newsroom,
+  openApp,
+}) => {
+  const app = await openApp(newsroom.owner, {
+    viewport: { width: PHONE.height, height: PHONE.width },
+  });
+  await clickButton(app, 'New event');
+  await expect(getField(app, 'Title')).toBeInViewport();
+  await expect(getButton(app, 'Save')).not.toBeInViewport();
+  await getButton(app, 'Save').scrollIntoViewIfNeeded();
+  await expect(getButton(app, 'Save')).toBeInViewport();
 });
 
 test('the list shows the live viewer count', async ({

@@ -15,12 +15,12 @@ interface FieldProps {
 }
 
 const FORM_STYLES = `
-main { padding-top: 8px }
+main { max-width: 648px; padding: 8px 16px }
 label { display: block; margin: 20px 4px 6px; font-size: 14px; font-weight: 600 }
-input, select { box-sizing: border-box; width: 100%; height: 50px; padding: 0 16px; border: 1px solid var(--muted);
-  border-radius: 20px; background: var(--sunken); color: inherit; font: inherit }
+input, select { box-sizing: border-box; width: 100%; height: 50px; padding: 0 16px; border: 1px solid var(--outline);
+  border-radius: 20px; background: var(--surface); color: inherit; font: inherit; outline-color: var(--primary) }
 select { appearance: none; padding-right: 40px;
-  background: conic-gradient(from -45deg at bottom, var(--muted) 90deg, transparent 0) right 18px center / 12px 6px no-repeat var(--sunken) }
+  background: conic-gradient(from -45deg at bottom, var(--muted) 90deg, transparent 0) right 18px center / 12px 6px no-repeat var(--surface) }
 [aria-invalid="true"] { border-color: var(--danger) }
 .error { margin: 6px 4px 0; color: var(--danger); font-size: 14px }
 .button:active { opacity: 0.6 }

@@ -4,11 +4,13 @@ import type { ComponentChildren } from 'preact';
 import { render } from 'preact-render-to-string';
 
 const STYLES = `
-:root { color-scheme: light dark; --primary: #1f7a75; --on-primary: #fff; --muted: #5b6472; --danger: #d10f53; --sunken: #f1f5f5 }
-body { margin: 0; font: 16px/1.5 system-ui, sans-serif; color: #1f2937; background: #fff }
+:root { color-scheme: light dark; --primary: #1f7a75; --on-primary: #fff; --muted: #5b6472; --danger: #d10f53; --sunken: #f1f5f5;
+  --surface: #fff; --outline: #adb2b9 }
+body { margin: 0; font: 16px/1.5 system-ui, sans-serif; color: #1f2937; background: var(--surface) }
 @media (prefers-color-scheme: dark) {
-  :root { --primary: #42a59f; --on-primary: #071413; --muted: #a2b1b0; --danger: #ff7aa2; --sunken: #1c2726 }
-  body { color: #eaf1f0; background: #111918 }
+  :root { --primary: #42a59f; --on-primary: #071413; --muted: #a2b1b0; --danger: #ff7aa2; --sunken: #1c2726;
+    --surface: #111918; --outline: #5a6564 }
+  body { color: #eaf1f0 }
 }
 main { max-width: 420px; margin: 0 auto; padding: 40px 20px; overflow-wrap: anywhere }
 h1 { font-size: 24px; line-height: 1.25 }

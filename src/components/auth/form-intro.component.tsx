@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/src/components/ui/avatar';
 import { Banner } from '@/src/components/ui/banner';
 import { Text } from '@/src/components/ui/text';
+import { useIsShortWindow } from '@/src/components/ui/useIsShortWindow';
 import { useSession } from '@/src/store/useSession';
 import type { IconName } from '@/src/types/ui.type';
 
@@ -24,11 +25,16 @@ export function FormIntro({
 }: FormIntroProps): ReactNode {
   const { t } = useTranslation();
   const { me, serverUrl } = useSession();
+  const isShortWindow = useIsShortWindow();
   return (
     <>
-      <View className="items-center gap-2 pt-4">
-        <Avatar icon={icon} size="large" />
-        <Text variant="display" className="pt-2 text-center">
+      <View className="items-center gap-2">
+        {!isShortWindow && (
+          <View className="pb-2 pt-4">
+            <Avatar icon={icon} size="large" />
+          </View>
+        )}
+        <Text variant="display" className="text-center">
           {title}
         </Text>
         <Text variant="secondary" className="max-w-full text-center">

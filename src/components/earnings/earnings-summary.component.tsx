@@ -1,4 +1,5 @@
 import type { Balance, EarningsPage } from '@pressrow/contract/earnings.type';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { Avatar } from '@/src/components/ui/avatar';
 import { ListRow } from '@/src/components/ui/list-row';
 import { Text } from '@/src/components/ui/text';
 import { formatMoney } from '@/src/libs/money';
+import type { Navigation } from '@/src/types/route.type';
 
 const STATUS_AVATARS = {
   none: { icon: 'handshake-o', tone: 'muted' },
@@ -38,6 +40,11 @@ export function EarningsSummary({
   earnings: EarningsPage;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
+  const needsSupport =
+    partnerStatus === 'none' || partnerStatus === 'suspended';
+  const openSupport = (): void =>
+    navigation.popTo('Tabs', { screen: 'Support' });
   return (
     <>
       {balances.length > 0 && (
@@ -51,6 +58,7 @@ export function EarningsSummary({
         title={t(`earnings.partner.${partnerStatus}`)}
         subtitle={t(`earnings.partner.${partnerStatus}Hint`)}
         leading={<Avatar {...STATUS_AVATARS[partnerStatus]} />}
+        onPress={needsSupport ? openSupport : undefined}
       />
       {payee && (
         <ListRow

@@ -1,7 +1,7 @@
 import type { EventRecord } from '@pressrow/contract/event.type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '@/src/components/ui/button';
 import { Field } from '@/src/components/ui/field';
 import { ScrollBody } from '@/src/components/ui/screen';
@@ -10,10 +10,20 @@ import { copyText } from '@/src/libs/clipboard';
 import { showFailure } from '@/src/libs/toast';
 import { useDevice } from '@/src/providers/device.provider';
 
+const MONOSPACE_FONT = {
+  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+};
+
 function CodeBlock({ children }: { children: string }): ReactNode {
   return (
     <View className="rounded-control bg-sunken p-4">
-      <Text selectable variant="secondary" tone="ink">
+      <Text
+        selectable
+        variant="label"
+        tone="ink"
+        className="leading-5"
+        style={MONOSPACE_FONT}
+      >
         {children}
       </Text>
     </View>
@@ -46,16 +56,16 @@ export function EmbedDetails({
       >
         <CodeBlock>{hostedUrl}</CodeBlock>
       </Field>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="soft"
-          className="flex-1"
+          className="grow"
           label={t('eventForm.embed.copyLink')}
           onPress={() => copyText(device, hostedUrl)}
         />
         <Button
           variant="outline"
-          className="flex-1"
+          className="grow"
           label={t('eventForm.embed.open')}
           onPress={() => device.links.open(hostedUrl).catch(showFailure)}
         />

@@ -14,8 +14,9 @@ import { ThemeColorField } from './theme-color-field.component';
 
 export function EventFields({
   onSelectMatch,
+  hasStarted,
   ...props
-}: MatchFieldsProps): ReactNode {
+}: MatchFieldsProps & { hasStarted: boolean }): ReactNode {
   const { control, readOnly } = props;
   const { t } = useTranslation();
   const { field: topic } = useController({ control, name: 'topic' });
@@ -50,7 +51,7 @@ export function EventFields({
       {topic.value === 'sports' && (
         <MatchFields {...props} onSelectMatch={onSelectMatch} />
       )}
-      <ScheduleFields {...props} />
+      <ScheduleFields {...props} hasStarted={hasStarted} />
       <LanguageField {...props} />
       <SwitchRow
         label={t('eventForm.chat')}

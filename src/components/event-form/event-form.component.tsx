@@ -89,6 +89,7 @@ export function EventForm({ event, match }: EventFormProps): ReactNode {
       <EventFields
         control={control}
         readOnly={!mayManage}
+        hasStarted={event !== undefined && event.status !== 'scheduled'}
         onSelectMatch={selectMatch}
       />
     </ScrollBody>

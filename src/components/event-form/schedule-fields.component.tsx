@@ -10,7 +10,8 @@ const SUGGESTED_DURATION_MS = 3 * HOUR;
 export function ScheduleFields({
   control,
   readOnly,
-}: EventFieldProps): ReactNode {
+  hasStarted,
+}: EventFieldProps & { hasStarted: boolean }): ReactNode {
   const { t } = useTranslation();
   const startsAt = useController({
     control,
@@ -22,7 +23,7 @@ export function ScheduleFields({
     <>
       <DateField
         label={t('eventForm.startsAt')}
-        hint={t('eventForm.startsAtHint')}
+        hint={hasStarted ? undefined : t('eventForm.startsAtHint')}
         value={startsAt.field.value}
         error={startsAt.fieldState.error?.message}
         readOnly={readOnly}

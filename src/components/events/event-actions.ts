@@ -97,13 +97,21 @@ export function useEventActions(
   const mayManage = useMay('events.manage');
   const openForm = (): void =>
     navigation.navigate('EventForm', { eventId: event.id });
+  const embedAction: IconAction = {
+    icon: 'code',
+    label: t('events.embed'),
+    onPress: () =>
+      navigation.navigate('EventForm', { eventId: event.id, tab: 'embed' }),
+  };
   if (!mayManage)
     return [
       { icon: 'info-circle', label: t('events.details'), onPress: openForm },
+      embedAction,
     ];
   return [
     getStatusAction(event) ?? false,
     { icon: 'pencil', label: t('events.edit'), onPress: openForm },
+    embedAction,
     {
       icon: 'download',
       label: t('events.export.action'),

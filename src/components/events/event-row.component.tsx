@@ -41,12 +41,6 @@ export function EventRow({
       title={title}
       subtitle={`${t(`events.topics.${topic}`)} · ${formatDayAndTime(event.endedAt ?? event.startsAt)}`}
       leading={<Avatar icon={TOPIC_ICONS[topic]} />}
-      trailing={
-        <CountPill
-          count={unreadChat}
-          label={t('events.unread', { count: unreadChat })}
-        />
-      }
       actions={
         <IconButton
           icon="ellipsis-v"
@@ -56,7 +50,7 @@ export function EventRow({
       }
       onPress={onOpen}
     >
-      <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
         <Badge
           label={t(`events.status.${status}`)}
           tone={STATUS_TONES[status]}
@@ -64,6 +58,11 @@ export function EventRow({
         <Text variant="secondary">
           {t('events.watching', { count: event.liveViewers })}
         </Text>
+        <CountPill
+          icon="comment"
+          count={unreadChat}
+          label={t('events.unread', { count: unreadChat })}
+        />
       </View>
     </ListRow>
   );

@@ -74,6 +74,7 @@ export function ProfileForm({
           control={control}
           name="currentPassword"
           label={t('settings.profile.currentPassword')}
+          hint={t('settings.profile.currentPasswordHint')}
           secureTextEntry
           autoComplete="current-password"
         />

@@ -105,14 +105,16 @@ export function MatchSheet({
         )}
       </ScrollView>
       {mayManage && (
-        <View className="gap-2 border-t border-line px-4 py-3">
+        <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
           <Button
+            className="max-w-full grow"
             variant={isLinking ? 'soft' : 'solid'}
             label={t('calendar.newEvent')}
             onPress={() => openEventForm()}
           />
           {!isLinking && linkableEvents.length > 0 && (
             <Button
+              className="max-w-full grow"
               variant="soft"
               label={t('calendar.linkEvent')}
               onPress={() => setIsLinking(true)}

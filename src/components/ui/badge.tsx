@@ -35,6 +35,7 @@ export function Badge({ label, icon, tone = 'muted' }: BadgeProps): ReactNode {
 
 interface CountPillProps {
   count: number;
+  icon?: IconName;
   /** What is read aloud, such as "3 unread". */
   label?: string;
   /** Grey, for a count that asks for nothing. */
@@ -44,17 +45,20 @@ interface CountPillProps {
 /** Draws nothing at zero. */
 export function CountPill({
   count,
+  icon,
   label,
   isQuiet,
 }: CountPillProps): ReactNode {
   if (count <= 0) return null;
+  const color = isQuiet ? 'muted' : 'on-primary';
   return (
     <View
       role={label ? 'img' : undefined}
       aria-label={label}
-      className={`min-w-[20px] items-center rounded-full px-1.5 py-0.5 ${GROUNDS[isQuiet ? 'muted' : 'live']}`}
+      className={`min-w-[20px] flex-row items-center justify-center gap-1 rounded-full px-1.5 py-0.5 ${GROUNDS[isQuiet ? 'muted' : 'live']}`}
     >
-      <Text variant="label" tone={isQuiet ? 'muted' : 'on-primary'}>
+      {icon && <Icon name={icon} size={11} color={color} />}
+      <Text variant="label" tone={color}>
         {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
       </Text>
     </View>

@@ -7,7 +7,7 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 
 const chip = tv({
-  base: 'flex-row items-center justify-center gap-2 rounded-full px-3.5 py-2',
+  base: 'flex-row items-center justify-center gap-2 rounded-full px-3 py-2',
   variants: { isChosen: { true: 'bg-primary', false: 'bg-sunken' } },
 });
 
@@ -69,7 +69,7 @@ export function ChoiceChips<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-x-2 ${isStrip ? 'px-4' : 'flex-wrap'}`}
+      className={`flex-row gap-x-1.5 ${isStrip ? 'px-4' : 'flex-wrap'}`}
     >
       {options.map(option => (
         <Chip

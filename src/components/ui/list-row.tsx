@@ -32,7 +32,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="title" numberOfLines={3} className="leading-[22px]">
+        <Text variant="title" numberOfLines={4} className="leading-[22px]">
           {title}
         </Text>
         {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}

@@ -1,22 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, useIsAboveTabBar, type HeaderProps } from './header';
-
-/** Keeps lines short enough to read on a tablet. */
-export function Readable({ className = '', ...props }: ViewProps): ReactNode {
-  return (
-    <View
-      className={`w-full max-w-readable self-center ${className}`}
-      {...props}
-    />
-  );
-}
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface ScreenProps extends Partial<HeaderProps> {
   /** Fills a tablet's width, for a page that lays out its own panes. */
@@ -31,12 +17,11 @@ export function Screen({
   ...header
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const Body = isFullWidth ? View : Readable;
+  const isShortWindow = useIsShortWindow();
+  const hasGutters = !isFullWidth && !isShortWindow && title !== undefined;
+  const paddingBottom = useIsAboveTabBar() ? 0 : bottom;
   return (
-    <View
-      className="flex-1 bg-surface"
-      style={{ paddingBottom: useIsAboveTabBar() ? 0 : bottom }}
-    >
+    <View className="flex-1 bg-surface" style={{ paddingBottom }}>
       {title === undefined ? (
         <View className="bg-header" style={{ height: top }} />
       ) : (
@@ -46,23 +31,36 @@ export function Screen({
         behavior="padding"
         style={{ flex: 1, paddingLeft: left, paddingRight: right }}
       >
-        <Body className="flex-1">{children}</Body>
+        <View className="flex-1 items-center bg-sunken">
+          <View
+            className={`w-full flex-1 bg-surface ${hasGutters ? 'max-w-readable' : ''}`}
+          >
+            {children}
+          </View>
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
 }
 
-/** A scrolling column of fields. The footer stays in reach above the keyboard. */
+/**
+ * A scrolling column of fields. On a phone, `footer` stays above the keyboard. It follows the last field on a tablet,
+ * and scrolls with the fields in a short window, where it would leave no room for them.
+ */
 export function ScrollBody({
   footer,
   children,
 }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled" className="md:grow-0">
         <View className="gap-5 p-4">{children}</View>
+        {footer && isShortWindow && (
+          <View className="gap-2 px-4 pb-4">{footer}</View>
+        )}
       </ScrollView>
-      {footer && (
+      {footer && !isShortWindow && (
         <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
       )}
     </>

@@ -1,8 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { failureText } from '@/src/libs/i18n';
-import { useIsOnline } from '@/src/providers/device.provider';
+import { useDevice, useIsOnline } from '@/src/providers/device.provider';
 import type { Action, IconName } from '@/src/types/ui.type';
 import { Avatar } from './avatar';
 import { Button } from './button';
@@ -48,7 +53,7 @@ export function EmptyState({
   );
 }
 
-/** Stands in for what has not loaded: a spinner or, after a failure, the offline or error state with a retry. */
+/** Shows a spinner or, after a `failure`, the offline or error state. Calls `onRetry` on a tap, or when the device reconnects. */
 export function PendingState({
   failure,
   onRetry,
@@ -59,6 +64,15 @@ export function PendingState({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const retry = { label: t('common.retry'), onPress: onRetry };
+  const { online } = useDevice();
+  const handleConnectivity = useEffectEvent((isConnected: boolean) => {
+    if (isConnected && failure) onRetry();
+  });
+  useEffect(
+    () => online.subscribe(isConnected => handleConnectivity(isConnected)),
+    [online],
+  );
+
   if (!failure) {
     return (
       <View className="flex-1 items-center justify-center p-8">

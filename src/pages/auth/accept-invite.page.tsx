@@ -32,7 +32,7 @@ export function AcceptInvitePage({
     }
   }
 
-  const { control, formState, submit } = useSchemaForm({
+  const { control, formState, setFocus, submit } = useSchemaForm({
     schema: needsProfile ? inviteProfileSchema : inviteAcceptanceSchema,
     defaultValues: { code: mailed?.code ?? '', name: '', password: '' },
     onSubmit: acceptInvite,
@@ -75,7 +75,10 @@ export function AcceptInvitePage({
               name="name"
               label={t('auth.invite.name')}
               autoComplete="name"
+              autoCapitalize="words"
               autoFocus
+              enterKeyHint="next"
+              onSubmitEditing={() => setFocus('password')}
             />
             <FormInput
               control={control}

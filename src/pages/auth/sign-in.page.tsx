@@ -10,6 +10,7 @@ import { FormError, FormInput, useSchemaForm } from '@/src/components/ui/form';
 import { EMAIL_INPUT_PROPS } from '@/src/components/ui/input';
 import { Screen } from '@/src/components/ui/screen';
 import { Text } from '@/src/components/ui/text';
+import { useIsShortWindow } from '@/src/components/ui/useIsShortWindow';
 import { useAuth } from '@/src/providers/auth.provider';
 import { useSession } from '@/src/store/useSession';
 import type { PageProps } from '@/src/types/route.type';
@@ -18,6 +19,7 @@ export function SignInPage({ navigation }: PageProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const auth = useAuth();
   const wasLost = useSession(state => state.wasLost);
+  const isShortWindow = useIsShortWindow();
   const { control, formState, getValues, setFocus, submit } = useSchemaForm({
     schema: loginSchema,
     defaultValues: { email: '', password: '' },
@@ -31,7 +33,7 @@ export function SignInPage({ navigation }: PageProps<'SignIn'>): ReactNode {
       >
         <View className="w-full max-w-md gap-4 self-center p-5">
           <View className="items-center gap-2 pb-2">
-            <BrandMark />
+            {!isShortWindow && <BrandMark />}
             <Text role="heading" variant="display">
               {t('auth.product')}
             </Text>
