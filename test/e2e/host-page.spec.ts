@@ -66,6 +66,25 @@ test("the host page's styles do not affect a snippet added after load", async ({
   ).toBe(360);
 });
 
+for (const hostStyles of [
+  'div { display: flex; flex-direction: column; align-items: center }',
+  'body { display: flex; justify-content: center }',
+]) {
+  test(`the snippet fills the page's width under ${hostStyles}`, async ({
+    newsroom,
+    openSite,
+  }) => {
+    const event = await newsroom.createLiveEvent();
+    const reader = await openSite(
+      articleAround(
+        `<style>body { margin: 0 } ${hostStyles}</style>${event.embedSnippet}`,
+      ),
+      { viewport: { width: 360, height: 700 } },
+    );
+    await expect(reader.locator('.masthead')).toHaveCSS('width', '360px');
+  });
+}
+
 test('the snippet adds LiveBlogPosting data to the page', async ({
   newsroom,
   openReader,

@@ -1,3 +1,4 @@
+import { MINUTE } from '@pressrow/contract/time';
 import { insertPosts } from '../helpers/bulk-rows';
 import { EXPECTED_LINKS, TEXT_WITH_LINKS } from '../helpers/sample-texts';
 import { clickButton, expect, getButton, getPost, test } from './fixtures';
@@ -107,6 +108,22 @@ test("wording follows the event's language", async ({
     await newsroom.createLiveEvent({ language: 'pt-BR' }),
   );
   await expect(reader.getByText('Ao vivo', { exact: true })).toBeVisible();
+});
+
+test("a recent post's age advances without a reload", async ({
+  newsroom,
+  openBrowser,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  const post = await newsroom.createPost(event);
+  const publishedTime = Date.parse(post.publishedAt!);
+  const reader = await openBrowser();
+  await reader.clock.setFixedTime(publishedTime + 2 * MINUTE);
+  await reader.goto(event.hostedUrl);
+  await expect(reader.getByRole('article')).toContainText('2 min ago');
+  await reader.clock.setFixedTime(publishedTime + 5 * MINUTE);
+  await reader.clock.runFor(MINUTE);
+  await expect(reader.getByRole('article')).toContainText('5 min ago');
 });
 
 test('posts around the end of summer time keep their order and name their zone', async ({

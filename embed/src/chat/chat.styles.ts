@@ -41,7 +41,7 @@ export const chatStyles = /* css */ `
     border-top: 3px solid;
     box-shadow: 0 1px var(--line);
   }
-  .foot:not(:has(p)) + .comments {
+  .foot + .comments {
     margin-top: -52px;
   }
   .share {

@@ -6,6 +6,8 @@ interface Clock {
   /** The zone's name at that instant, which changes with summer time. */
   zone(instant: string): string;
   day(instant: string): string;
+  /** "now" or "5 min ago". */
+  formatAge(minutes: number): string;
   /** The time and zone, after the day unless that is also the day of `beside`. */
   full(instant: string, beside?: string): string;
 }
@@ -23,6 +25,10 @@ function createClock(locale: string): Clock {
   const times = format({ timeStyle: 'short' });
   const zones = format({ timeZoneName: 'short' });
   const days = format({ dateStyle: 'medium' });
+  const ages = new Intl.RelativeTimeFormat(locale, {
+    style: 'short',
+    numeric: 'auto',
+  });
   const time = (instant: string): string => times.format(new Date(instant));
   const day = (instant: string): string => days.format(new Date(instant));
   const zone = (instant: string): string =>
@@ -33,6 +39,8 @@ function createClock(locale: string): Clock {
     time,
     day,
     zone,
+    formatAge: minutes =>
+      minutes > 0 ? ages.format(-minutes, 'minute') : ages.format(0, 'second'),
     full: (instant, beside) =>
       `${beside && day(beside) === day(instant) ? '' : `${day(instant)}, `}${time(instant)} ${zone(instant)}`,
   };

@@ -1,7 +1,9 @@
 // Sizes are in px, because rem would follow the publisher's root font size into the shadow root.
+// `.sheet` is a size container and has no intrinsic width, so the host's grid track supplies one to a shrink-to-fit parent.
 export const baseStyles = /* css */ `
   :host {
-    display: block;
+    display: grid;
+    grid-template-columns: minmax(0, 100vw);
     box-sizing: border-box;
     width: 100%;
   }
@@ -9,6 +11,7 @@ export const baseStyles = /* css */ `
     all: initial;
     --serif: Charter, 'Bitstream Charter', Georgia, serif;
     display: block;
+    width: 100%;
     container-type: inline-size;
     isolation: isolate;
     direction: ltr;

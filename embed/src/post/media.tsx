@@ -1,20 +1,11 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { spansFullRow } from '@pressrow/contract/media-layout';
 import type { PublicMedia, PublicPost } from '@pressrow/contract/public.type';
 import type { VNode } from 'preact';
 import { useWording } from '../language/language';
 import { postWording } from './post.wording';
 import { TypedText } from './typed-text';
-
-/** Photos go in pairs. A video takes a whole row, and so does the first of an odd run of photos. */
-function takesRow(media: PublicMedia[], index: number): boolean {
-  let end = index;
-  while (media[end]?.kind === 'photo') end++;
-  return (
-    end === index ||
-    (media[index - 1]?.kind !== 'photo' && (end - index) % 2 === 1)
-  );
-}
 
 function Picture({
   item,
@@ -59,7 +50,7 @@ export function MediaGrid({ post }: { post: PublicPost }): VNode {
   return (
     <div class="media">
       {post.media.map((item, index) => {
-        const whole = takesRow(post.media, index);
+        const whole = spansFullRow(post.media, index);
         return (
           <figure key={item.id} class={whole ? 'whole' : undefined}>
             <Picture item={item} whole={whole} />

@@ -94,11 +94,13 @@ export const postStyles = /* css */ `
     font-size: 12px;
     font-style: italic;
   }
+  .history,
   .foot {
     display: flex;
     flex-wrap: wrap;
-    align-items: center;
     gap: 0 12px;
+  }
+  .foot {
     margin-top: -6px;
   }
   .share {

@@ -73,11 +73,15 @@ export function Post({ post, boxed }: Props): VNode {
             <TypedText text={post.correction} links={links} />
           </div>
         )}
+        {(filedAt || editedAt) && (
+          <div class="history small">
+            {filedAt && <p>{say('filed', clock.full(filedAt, publishedAt))}</p>}
+            {editedAt && (
+              <p>{say('updated', clock.full(editedAt, publishedAt))}</p>
+            )}
+          </div>
+        )}
         <footer class="foot small">
-          {filedAt && <p>{say('filed', clock.full(filedAt, publishedAt))}</p>}
-          {editedAt && (
-            <p>{say('updated', clock.full(editedAt, publishedAt))}</p>
-          )}
           <Share post={post} />
         </footer>
         <Comments post={post} />
