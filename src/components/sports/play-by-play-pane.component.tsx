@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EventStatusBanner } from '@/src/components/console/event-status-banner.component';
 import { Banner } from '@/src/components/ui/banner';
+import { Button } from '@/src/components/ui/button';
 import { ChoiceChips } from '@/src/components/ui/chips';
 import { EmptyState } from '@/src/components/ui/states';
+import { Text } from '@/src/components/ui/text';
 import { useIsWide } from '@/src/libs/theme';
 import { useConsole, useLiveList } from '@/src/providers/console.provider';
 import { useMay } from '@/src/providers/newsroom.provider';
@@ -31,6 +33,7 @@ export function PlayByPlayPane(): ReactNode {
     ),
   );
   const hasMatch = event.matchId !== null;
+  const isFollowing = hasMatch && event.pbpMode !== 'off';
   const hasIncidents = isReviewing || list.items?.length !== 0;
 
   function createEditAction(label: string): Action | undefined {
@@ -52,6 +55,8 @@ export function PlayByPlayPane(): ReactNode {
     );
   }
 
+  const modeLabel = t(`sports.modes.${event.pbpMode}`);
+  const modeAction = createEditAction(modeLabel);
   const emptyState = isReviewing ? (
     <EmptyState
       icon="check"
@@ -65,22 +70,22 @@ export function PlayByPlayPane(): ReactNode {
     <EmptyState
       icon="futbol-o"
       title={t('sports.empty')}
-      hint={t(event.pbpMode === 'off' ? 'sports.offHint' : 'sports.emptyHint')}
+      hint={t(`sports.emptyHints.${event.pbpMode}`)}
     />
   );
   return (
     <>
       {/* On a wide screen the Posts pane shows it. */}
       {!isWide && <EventStatusBanner />}
-      <Banner
-        tone={hasMatch && event.pbpMode !== 'off' ? 'muted' : 'warning'}
-        message={t(
-          hasMatch ? `sports.modes.${event.pbpMode}` : 'sports.noMatch',
-        )}
-        action={createEditAction(t('sports.changeMode'))}
-      />
-      {hasIncidents && (
-        <View className="border-b border-line py-1">
+      {!isFollowing && (
+        <Banner
+          tone="warning"
+          message={t(hasMatch ? 'sports.off' : 'sports.noMatch')}
+          action={createEditAction(t('sports.changeMode'))}
+        />
+      )}
+      <View className="flex-row items-center border-b border-line py-1">
+        <View className="flex-1">
           <ChoiceChips
             isStrip
             label={t('sports.filter')}
@@ -92,7 +97,20 @@ export function PlayByPlayPane(): ReactNode {
             onChange={setIsReviewing}
           />
         </View>
-      )}
+        {isFollowing &&
+          (modeAction ? (
+            <Button
+              variant="ghost"
+              size="small"
+              icon="sliders"
+              {...modeAction}
+            />
+          ) : (
+            <Text variant="secondary" className="px-4">
+              {modeLabel}
+            </Text>
+          ))}
+      </View>
       <IncidentList key={String(isReviewing)} list={list} empty={emptyState} />
     </>
   );
