@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, View } from 'react-native';
+import { FlatList, Image, ScrollView, View } from 'react-native';
 import { IconButton } from '@/src/components/ui/button';
 import { FullScreenModal } from '@/src/components/ui/full-screen-modal';
 import { Text } from '@/src/components/ui/text';
@@ -41,6 +41,71 @@ function FullSizeMedia({ attachment }: { attachment: Attachment }): ReactNode {
   );
 }
 
+interface MediaPagerProps {
+  attachments: Attachment[];
+  currentIndex: number;
+  onIndexChange(index: number): void;
+  ref: Ref<FlatList<Attachment>>;
+}
+
+/** Shows one attachment a page. A video is mounted only on the current page, so that it stops when swiped away. */
+function MediaPager({
+  attachments,
+  currentIndex,
+  onIndexChange,
+  ref,
+}: MediaPagerProps): ReactNode {
+  const [{ width, height, initialIndex }, setLayout] = useState({
+    width: 0,
+    height: 0,
+    initialIndex: 0,
+  });
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) =>
+        setLayout({ ...nativeEvent.layout, initialIndex: currentIndex })
+      }
+    >
+      {width > 0 && (
+        // Rotation changes every page's offset, so the list starts again at the current page.
+        <FlatList
+          key={width}
+          ref={ref}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          windowSize={3}
+          initialNumToRender={1}
+          data={attachments}
+          initialScrollIndex={initialIndex}
+          getItemLayout={(_, index) => ({
+            index,
+            length: width,
+            offset: index * width,
+          })}
+          onScroll={({ nativeEvent }) => {
+            const index = Math.round(nativeEvent.contentOffset.x / width);
+            // Overscroll reports offsets beyond the first and last page.
+            if (attachments[index]) onIndexChange(index);
+          }}
+          renderItem={({ item, index }) => (
+            <View
+              aria-hidden={index !== currentIndex}
+              className="justify-center"
+              style={{ width, height }}
+            >
+              {(item.kind === 'photo' || index === currentIndex) && (
+                <FullSizeMedia attachment={item} />
+              )}
+            </View>
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
 export function MediaViewer({
   attachments,
   initialIndex,
@@ -48,6 +113,7 @@ export function MediaViewer({
 }: MediaSelection & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
+  const pagerRef = useRef<FlatList<Attachment>>(null);
   const attachment = attachments[index];
   if (!attachment) return null;
   const hasSeveral = attachments.length > 1;
@@ -60,7 +126,16 @@ export function MediaViewer({
       onClose={onClose}
     >
       <View className="flex-1 justify-center">
-        <FullSizeMedia key={attachment.id} attachment={attachment} />
+        {hasSeveral ? (
+          <MediaPager
+            ref={pagerRef}
+            attachments={attachments}
+            currentIndex={index}
+            onIndexChange={setIndex}
+          />
+        ) : (
+          <FullSizeMedia attachment={attachment} />
+        )}
       </View>
       <View className="flex-row items-center gap-2 p-3">
         {hasSeveral && (
@@ -69,7 +144,9 @@ export function MediaViewer({
             icon="chevron-left"
             label={t('media.previous')}
             disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
+            onPress={() =>
+              pagerRef.current?.scrollToIndex({ index: index - 1 })
+            }
           />
         )}
         <ScrollView className="max-h-32 flex-1">
@@ -86,7 +163,9 @@ export function MediaViewer({
             icon="chevron-right"
             label={t('media.next')}
             disabled={index === attachments.length - 1}
-            onPress={() => setIndex(index + 1)}
+            onPress={() =>
+              pagerRef.current?.scrollToIndex({ index: index + 1 })
+            }
           />
         )}
       </View>
