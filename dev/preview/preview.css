@@ -21,6 +21,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The web stack hides a covered screen with display: none, which makes FlashList draw every row. */
 #root div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;

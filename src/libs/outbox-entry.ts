@@ -60,6 +60,20 @@ export function listEntryDrafts(entry: OutboxEntry): PostDraft[] {
     : [];
 }
 
+/** Explains why `entry`, which is not in flight, is still queued. Returns null when it is about to be sent. */
+export function getWaitReason(
+  entry: OutboxEntry,
+  entries: OutboxEntry[],
+  isOnline: boolean,
+): 'offline' | 'retrying' | 'blocked' | null {
+  if (!isOnline) return 'offline';
+  if (entry.wasTried) return 'retrying';
+  const isBlocked = entries.some(
+    ({ createdAt, failure }) => createdAt < entry.createdAt && !failure,
+  );
+  return isBlocked ? 'blocked' : null;
+}
+
 /** Returns `entry` with `write` as its latest content. `version` is the post version that `write` is based on. */
 export function applyWrite(
   entry: WriteEntry,

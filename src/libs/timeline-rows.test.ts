@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getPostKey } from './outbox-entry';
 import { EMPTY_DRAFT } from './post-draft';
-import { buildTimelineRows } from './timeline-rows';
+import { buildTimelineRows, filterRows } from './timeline-rows';
 
 const EVENT = { id: 'event', orgId: 'org', title: 'Election night' };
 
@@ -69,6 +69,25 @@ test('a queued post that has also arrived over the socket is shown once, with it
   expect(
     listBodies([createPost('sent', 1)], [createWriteEntry('sent', 'changed')]),
   ).toEqual(['changed']);
+});
+
+test('filterRows ignores case and accents', () => {
+  const posts = [createPost('Recount in Malmö', 2), createPost('Other', 1)];
+  const rows = buildTimelineRows(EVENT, posts, [], []);
+  expect(filterRows(rows, { searchTerm: 'malmo', draftsOnly: false })).toEqual([
+    rows[0],
+  ]);
+});
+
+test('filterRows keeps only drafts when draftsOnly is set', () => {
+  const posts = [
+    createPost('held', 2, { state: 'draft' }),
+    createPost('sent', 1),
+  ];
+  const rows = buildTimelineRows(EVENT, posts, [], []);
+  expect(filterRows(rows, { searchTerm: '', draftsOnly: true })).toEqual([
+    rows[0],
+  ]);
 });
 
 test("another event's queued post is not shown", () => {

@@ -3,7 +3,7 @@ import type { Post } from '@pressrow/contract/post.type';
 import type { PostDraft } from '@/src/types/draft.type';
 import type { OutboxEntry, PostTarget } from '@/src/types/outbox.type';
 import { getLatestWrite, getPostKey, toPostTarget } from './outbox-entry';
-import { EMPTY_DRAFT, toDraft } from './post-draft';
+import { EMPTY_DRAFT, joinPostText, toDraft } from './post-draft';
 
 /** A post with this device's unsent changes applied. */
 export interface TimelineRow extends Pick<
@@ -77,6 +77,33 @@ export function buildPostRows(
     return entries
       .filter(entry => getPostKey(entry.target) === row.id)
       .reduce(applyEntry, row);
+  });
+}
+
+export interface RowFilter {
+  searchTerm: string;
+  draftsOnly: boolean;
+}
+
+/** Removes case and accents. */
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export function filterRows(
+  rows: TimelineRow[],
+  { searchTerm, draftsOnly }: RowFilter,
+): TimelineRow[] {
+  const normalizedTerm = normalizeSearchText(searchTerm);
+  return rows.filter(({ state, content }) => {
+    if (draftsOnly && state !== 'draft') return false;
+    const captions = content.attachments.map(({ caption }) => caption);
+    return [joinPostText(content), ...captions].some(text =>
+      normalizeSearchText(text).includes(normalizedTerm),
+    );
   });
 }
 

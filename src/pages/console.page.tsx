@@ -1,8 +1,11 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConsoleScreen } from '@/src/components/console/console-screen.component';
+import { useEditorSync } from '@/src/components/console/useEditorSync';
 import { Screen } from '@/src/components/ui/screen';
 import { EmptyState, PendingState } from '@/src/components/ui/states';
+import { i18n } from '@/src/libs/i18n';
+import { showToast } from '@/src/libs/toast';
 import { ConsoleProvider } from '@/src/providers/console.provider';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
 import { useOutbox } from '@/src/providers/outbox.provider';
@@ -10,7 +13,6 @@ import {
   createEventFeed,
   type EventFeed,
 } from '@/src/service/event-feed.service';
-import { useEditingPost } from '@/src/store/useEditingPost';
 import { useListedEvent } from '@/src/store/useEvents';
 import { useObserved } from '@/src/store/useObserved';
 import type { PageProps } from '@/src/types/route.type';
@@ -24,24 +26,21 @@ function useEventFeed(eventId: string): EventFeed {
     [session, eventId],
   );
   const isConnected = useObserved(feed.connection) === 'ready';
-  const editingPostId = useEditingPost(state => state.postId);
 
   useEffect(() => feed.open(), [feed]);
   useEffect(
     () =>
-      outbox.subscribeToAcknowledgements(({ target, change }) => {
-        if (target.eventId === eventId) feed.apply([change]);
+      outbox.subscribeToAcknowledgements(({ target, entryType, change }) => {
+        if (target.eventId !== eventId) return;
+        feed.apply([change]);
+        if (entryType === 'delete') showToast(i18n.t('posts.delete.done'));
       }),
     [outbox, feed, eventId],
   );
   useEffect(() => {
     if (isConnected) outbox.flushQueue();
   }, [outbox, isConnected]);
-  useEffect(() => {
-    // A failure means that the socket dropped, and this effect runs again after the reconnect.
-    if (isConnected)
-      feed.request('presence', { editingPostId }).catch(() => {});
-  }, [feed, isConnected, editingPostId]);
+  useEditorSync(feed);
   return feed;
 }
 

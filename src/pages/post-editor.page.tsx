@@ -11,8 +11,9 @@ import {
 import { Toolbar } from '@/src/components/composer/toolbar.component';
 import { useMediaCapture } from '@/src/components/composer/useMediaCapture';
 import { ConflictPanel } from '@/src/components/posts/conflict-panel.component';
+import { EditorFooter } from '@/src/components/posts/editor-footer.component';
 import { usePostEditor } from '@/src/components/posts/usePostEditor';
-import { Button } from '@/src/components/ui/button';
+import { Banner } from '@/src/components/ui/banner';
 import { Screen, ScrollBody } from '@/src/components/ui/screen';
 import { exceedsTextLimits, isDraftEmpty } from '@/src/libs/post-draft';
 import { useMay } from '@/src/providers/newsroom.provider';
@@ -22,47 +23,36 @@ export function PostEditorPage({ route }: PageProps<'PostEditor'>): ReactNode {
   const { t } = useTranslation();
   const { row } = route.params;
   const mayUpload = useMay('posts.write');
-  const { editor, conflictingPost, saveEdit, discardEdit } = usePostEditor(row);
+  const postEditor = usePostEditor(row);
+  const { editor, state, colleagueName, isStale, conflictingPost } = postEditor;
   const capture = useMediaCapture(editor);
-  const isDraft = row.state === 'draft';
+  const isDraft = state === 'draft';
   const isMissingContent =
     needsOwnContent(row.post?.origin ?? 'written') &&
     isDraftEmpty(editor.draft);
   const isBlocked =
     isMissingContent || exceedsTextLimits(editor.draft) || capture.isImporting;
 
-  const footer = (
-    <View className="flex-row gap-2">
-      {isDraft && (
-        <Button
-          variant="outline"
-          label={t('posts.saveDraft')}
-          disabled={isBlocked}
-          className="flex-1"
-          onPress={() => saveEdit('draft')}
-        />
-      )}
-      <Button
-        label={t(isDraft ? 'posts.publish' : 'common.save')}
-        disabled={isBlocked}
-        className="flex-1"
-        onPress={() => saveEdit('published')}
-      />
-    </View>
-  );
   return (
     <Screen
       title={t(isDraft ? 'posts.editDraftTitle' : 'posts.editTitle')}
       subtitle={row.target.eventTitle}
     >
-      <ScrollBody footer={footer}>
-        {conflictingPost && (
-          <ConflictPanel
-            currentPost={conflictingPost}
-            onKeepTheirs={discardEdit}
-          />
-        )}
-        <DraftInput editor={editor} field="headline" />
+      {isStale && <Banner tone="warning" message={t('posts.conflict.stale')} />}
+      {!isStale && colleagueName !== undefined && (
+        <Banner
+          tone="warning"
+          icon="pencil"
+          message={t('posts.alsoEditing', { name: colleagueName })}
+        />
+      )}
+      {/* A new key scrolls back to the top, where the colleague's version appears. */}
+      <ScrollBody
+        key={conflictingPost?.version}
+        footer={<EditorFooter postEditor={postEditor} isBlocked={isBlocked} />}
+      >
+        {conflictingPost && <ConflictPanel currentPost={conflictingPost} />}
+        <DraftInput editor={editor} field="headline" isWrapping />
         {row.post?.origin === 'message' ? (
           <QuotedMessage post={row.post} />
         ) : (
@@ -88,6 +78,7 @@ export function PostEditorPage({ route }: PageProps<'PostEditor'>): ReactNode {
           <DraftInput
             editor={editor}
             field="correction"
+            isWrapping
             hint={t('posts.correctionHint')}
           />
         )}

@@ -3,6 +3,7 @@ import {
   clickSheetButton,
   expect,
   expectAccessible,
+  flipSwitches,
   getField,
   getPost,
   openConsole,
@@ -57,6 +58,8 @@ test('a colleague sees who is editing', async ({
     'Oda Brenn is editing',
   );
   await expect(colleagueApp.getByText('Also here: Oda Brenn')).toBeVisible();
+  await selectPostAction(colleagueApp, 'Shared', 'Edit');
+  await expect(app.getByText('Idris Vale is also editing')).toBeVisible();
 });
 
 test('a stale edit shows both texts and can be merged', async ({
@@ -71,12 +74,13 @@ test('a stale edit shows both texts and can be merged', async ({
     version: 1,
     body: 'Colleague text',
   });
-  await clickButton(app, 'Save');
   await clickButton(app, 'Compare both');
-  await expect(app.getByText('Colleague text')).toBeVisible();
+  await expect(
+    app.getByText('Colleague text').filter({ visible: true }),
+  ).toBeVisible();
   await expect(getField(app, 'Text')).toHaveValue('My text');
   await getField(app, 'Text').fill('Merged text');
-  await clickButton(app, 'Save');
+  await clickButton(app, 'Save mine');
   await expect(getPost(await openReader(event), 'Merged text')).toBeVisible();
 });
 
@@ -92,12 +96,34 @@ test("resolving a conflict keeps the colleague's correction", async ({
     body: 'Two hurt',
     correction: 'We first said five',
   });
-  await clickButton(app, 'Save');
   await clickButton(app, 'Compare both');
   await expect(getField(app, 'Correction')).toHaveValue('We first said five');
 });
 
-test("an edit restored after a restart does not overwrite a colleague's newer one", async ({
+test("an offline edit that conflicts can be saved with the colleague's correction", async ({
+  newsroom,
+  liveConsole: { app, event },
+  openReader,
+}) => {
+  const post = await newsroom.createPost(event, { body: 'Five hurt' });
+  await selectPostAction(app, 'Five hurt', 'Edit');
+  await flipSwitches(app, { airplane: true });
+  await getField(app, 'Text').fill('Two hurt, one badly');
+  await clickButton(app, 'Save');
+  await newsroom.owner.patch(`/posts/${post.id}`, {
+    version: 1,
+    body: 'Two hurt',
+    correction: 'We first said five',
+  });
+  await flipSwitches(app, { airplane: false });
+  await clickButton(getPost(app, 'one badly'), 'Compare both');
+  await clickButton(app, 'Save mine');
+  await expect(getPost(await openReader(event), 'one badly')).toContainText(
+    'We first said five',
+  );
+});
+
+test("an edit restored after a restart is compared with a colleague's newer one", async ({
   newsroom,
   liveConsole: { app, event },
 }) => {
@@ -111,10 +137,8 @@ test("an edit restored after a restart does not overwrite a colleague's newer on
   await restartApp(app);
   await openConsole(app, event);
   await selectPostAction(app, 'Colleague text', 'Edit');
-  await clickButton(app, 'Save');
-  await expect(getPost(app, 'My text')).toContainText(
-    'Someone else changed this post first',
-  );
+  await clickButton(app, 'Compare both');
+  await expect(getField(app, 'Text')).toHaveValue('My text');
 });
 
 test('publishing a draft that has an unsaved edit opens that edit', async ({

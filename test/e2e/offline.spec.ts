@@ -169,6 +169,23 @@ test('a post for an ended event offers Reopen and publish', async ({
   ).toBeVisible();
 });
 
+test('a refused post offers Send now after a colleague reopens the event', async ({
+  newsroom,
+  liveConsole: { app, event },
+  openReader,
+}) => {
+  await flipSwitches(app, { airplane: true });
+  await publishText(app, 'One more thing');
+  await newsroom.owner.post(`/events/${event.id}/end`);
+  await flipSwitches(app, { airplane: false });
+  await expect(getButton(app, 'Reopen and publish')).toBeVisible();
+  await newsroom.owner.post(`/events/${event.id}/reopen`);
+  await clickButton(app, 'Send now');
+  await expect(
+    getPost(await openReader(event), 'One more thing'),
+  ).toBeVisible();
+});
+
 test('a post for a deleted event stays readable in the Outbox', async ({
   newsroom,
   liveConsole: { app, event },

@@ -68,7 +68,7 @@ test('a headline, a speaker, a pin and a key moment reach readers', async ({
   openReader,
 }) => {
   await clickButton(app, 'Photos and more');
-  for (const name of ['Headline', 'Quotation', 'Pin', 'Key moment'])
+  for (const name of ['Headline', 'Quote', 'Pin', 'Key moment'])
     await app.getByRole('checkbox', { name }).click();
   await getField(app, 'Headline').fill('Solt concedes');
   await getField(app, 'Speaker').fill('Ana Solt');
@@ -92,6 +92,16 @@ test('the preview shows the text with its byline', async ({
   await expect(app.getByRole('dialog')).toContainText(
     'Oda BrennNot yet public',
   );
+});
+
+test('a post can be published from its preview', async ({
+  liveConsole: { app },
+}) => {
+  await getField(app, 'Write an update').fill('Checked first');
+  await clickButton(app, 'Photos and more');
+  await clickButton(app, 'Preview');
+  await clickSheetButton(app, 'Publish');
+  await expect(getPost(app, 'Checked first')).toBeVisible();
 });
 
 test('text over 5,000 characters cannot be published', async ({
@@ -127,6 +137,17 @@ test('a long post is collapsed until Show more', async ({
   const collapsedHeight = await getHeight();
   await clickButton(app, 'Show more');
   await expect.poll(getHeight).toBeGreaterThan(collapsedHeight + 200);
+});
+
+test('blank lines are shown only in an expanded post', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await newsroom.createPost(event, { body: 'A line\n\n'.repeat(20) });
+  await clickButton(app, 'Show more');
+  await expect(app.getByRole('article')).toContainText(/A line\n\nA line/);
+  await clickButton(app, 'Show less');
+  await expect(app.getByRole('article')).toContainText(/A line\nA line/);
 });
 
 test('search finds a post beyond the loaded page', async ({

@@ -59,14 +59,20 @@ export function AttachmentSheet({
       onClose={submit}
       onClosed={onClosed}
     >
-      <View className="h-32 overflow-hidden rounded-2xl">
-        <MediaThumbnail attachment={attachment} />
+      <View className="h-44 overflow-hidden rounded-2xl">
+        <MediaThumbnail attachment={attachment} resizeMode="contain" />
       </View>
-      <FormInput control={control} name="caption" label={t('media.caption')} />
+      <FormInput
+        control={control}
+        name="caption"
+        isWrapping
+        label={t('media.caption')}
+      />
       <FormInput control={control} name="credit" label={t('media.credit')} />
       <FormInput
         control={control}
         name="alt"
+        isWrapping
         label={t('media.alt')}
         hint={t('media.altHint')}
       />

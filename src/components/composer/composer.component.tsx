@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ComposerSocialOptions } from '@/src/components/social/composer-social-options.component';
 import { IconButton } from '@/src/components/ui/button';
+import { Text } from '@/src/components/ui/text';
 import { GrowingTextBox } from '@/src/components/ui/text-box';
 import { exceedsTextLimits, isDraftEmpty } from '@/src/libs/post-draft';
 import { useConsole } from '@/src/providers/console.provider';
@@ -27,11 +28,18 @@ export function Composer({
   const [isExpanded, setIsExpanded] = useState(false);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const { isSubmitting, submitDraft } = useSubmitDraft(postKey => {
-    setIsExpanded(false);
+    collapseOptions();
     onEnqueued(postKey);
   });
   const isBlocked =
     isDraftEmpty(draft) || exceedsTextLimits(draft) || capture.isImporting;
+  const isMissingContent =
+    isDraftEmpty(draft) && Boolean(draft.headline || draft.quoteBy);
+
+  function collapseOptions(): void {
+    setIsExpanded(false);
+    capture.clearProblem();
+  }
 
   return (
     <View className="shrink justify-end overflow-hidden border-t border-line bg-surface">
@@ -65,6 +73,7 @@ export function Composer({
               <DraftInput
                 editor={editor}
                 field="headline"
+                isWrapping
                 autoFocus={isExpanded}
               />
             )}
@@ -86,7 +95,7 @@ export function Composer({
             icon={isExpanded ? 'chevron-down' : 'plus'}
             label={t('posts.moreOptions')}
             aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
+            onPress={isExpanded ? collapseOptions : () => setIsExpanded(true)}
           />
           <GrowingTextBox
             label={t('posts.write')}
@@ -104,13 +113,21 @@ export function Composer({
         </View>
         <View className="pr-16">
           <BodyCounter body={draft.body} />
+          {isMissingContent && (
+            <Text variant="label" className="text-right">
+              {t('posts.needsContent')}
+            </Text>
+          )}
         </View>
       </View>
-      <PreviewSheet
-        draft={draft}
-        isOpen={isPreviewOpen}
-        onClose={() => setIsPreviewOpen(false)}
-      />
+      {isPreviewOpen && (
+        <PreviewSheet
+          draft={draft}
+          isBlocked={isBlocked}
+          onPublish={() => submitDraft('published')}
+          onClosed={() => setIsPreviewOpen(false)}
+        />
+      )}
     </View>
   );
 }

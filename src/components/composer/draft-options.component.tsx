@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Chip } from '@/src/components/ui/chips';
 import { confirmDiscard } from '@/src/components/ui/leave-guard';
 import type { DraftEditor } from './useDraft';
@@ -11,15 +11,8 @@ interface DraftOptionsProps {
   isExpanded: boolean;
 }
 
-const OPTIONAL_FIELDS = [
-  { field: 'headline', icon: 'header' },
-  { field: 'quoteBy', icon: 'quote-left' },
-] as const;
-
-const FLAGS = [
-  { flag: 'pinned', icon: 'thumb-tack' },
-  { flag: 'keyMoment', icon: 'star' },
-] as const;
+const OPTIONAL_FIELDS = ['headline', 'quoteBy'] as const;
+const FLAGS = ['pinned', 'keyMoment'] as const;
 
 export function DraftOptions({
   editor,
@@ -34,28 +27,29 @@ export function DraftOptions({
   }
 
   return (
-    <View className="flex-row flex-wrap gap-x-2 px-4">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 px-4"
+    >
       {isExpanded &&
-        OPTIONAL_FIELDS.map(({ field, icon }) => (
+        OPTIONAL_FIELDS.map(field => (
           <Chip
             key={field}
-            icon={icon}
             label={t(`posts.options.${field}`)}
             isChosen={draft[field] !== null}
             onPress={() => toggleField(field)}
           />
         ))}
-      {FLAGS.filter(({ flag }) => isExpanded || draft[flag]).map(
-        ({ flag, icon }) => (
-          <Chip
-            key={flag}
-            icon={icon}
-            label={t(`posts.options.${flag}`)}
-            isChosen={Boolean(draft[flag])}
-            onPress={() => updateDraft({ [flag]: !draft[flag] })}
-          />
-        ),
-      )}
-    </View>
+      {FLAGS.filter(flag => isExpanded || draft[flag]).map(flag => (
+        <Chip
+          key={flag}
+          label={t(`posts.options.${flag}`)}
+          isChosen={Boolean(draft[flag])}
+          onPress={() => updateDraft({ [flag]: !draft[flag] })}
+        />
+      ))}
+    </ScrollView>
   );
 }

@@ -19,6 +19,7 @@ interface MediaCapture {
   isImporting: boolean;
   /** The camera, and the current progress or error message. */
   feedback: ReactNode;
+  clearProblem(): void;
 }
 
 export function useMediaCapture({
@@ -105,6 +106,7 @@ export function useMediaCapture({
 
   return {
     isImporting,
+    clearProblem: () => setProblem(null),
     actions: [
       {
         icon: 'camera',

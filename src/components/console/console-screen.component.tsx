@@ -17,6 +17,7 @@ function ConsoleFrame({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const { event, feed } = useConsole();
   const presence = useObserved(feed.presence);
+  const isConnected = useObserved(feed.connection) === 'ready';
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const status = t(`events.status.${event.status}`);
   return (
@@ -24,7 +25,7 @@ function ConsoleFrame({ children }: { children: ReactNode }): ReactNode {
       isFullWidth
       title={event.title}
       subtitle={
-        presence
+        presence && isConnected
           ? `${status} · ${t('events.watching', { count: presence.liveViewers })}`
           : status
       }

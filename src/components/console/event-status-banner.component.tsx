@@ -1,3 +1,4 @@
+import { canReopen } from '@pressrow/contract/event-rules';
 import { MINUTE, SECOND } from '@pressrow/contract/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,19 +28,31 @@ export function EventStatusBanner(): ReactNode {
     showToast(t('console.extended', { time: formatTime(endsAt) }));
   }
 
-  if (event.status !== 'live') {
-    const isScheduled = event.status === 'scheduled';
+  const statusAction = mayManage ? getStatusAction(event) : undefined;
+  if (event.status === 'scheduled')
     return (
       <Banner
-        tone={isScheduled ? 'primary' : 'muted'}
-        icon={isScheduled ? 'clock-o' : 'flag-checkered'}
-        message={t(isScheduled ? 'console.scheduled' : 'console.ended', {
-          time: formatDayAndTime(event.endedAt ?? event.startsAt),
+        icon="clock-o"
+        message={t('console.scheduled', {
+          time: formatDayAndTime(event.startsAt),
         })}
-        action={mayManage ? getStatusAction(event) : undefined}
+        action={statusAction}
       />
     );
-  }
+  if (event.status === 'ended')
+    return (
+      <Banner
+        tone="muted"
+        icon="flag-checkered"
+        message={t(
+          mayManage && !canReopen(event, now)
+            ? 'console.archived'
+            : 'console.ended',
+          { time: formatDayAndTime(event.endedAt) },
+        )}
+        action={statusAction}
+      />
+    );
   if (endTime - now > END_WARNING_MS) return null;
   return (
     <Banner

@@ -9,8 +9,10 @@ import { useAttachmentUri } from './useAttachmentUri';
 /** Fills its parent, which carries the accessible label. */
 export function MediaThumbnail({
   attachment,
+  resizeMode = 'cover',
 }: {
   attachment: Attachment;
+  resizeMode?: 'cover' | 'contain';
 }): ReactNode {
   const uri = useAttachmentUri(attachment, 'thumbnailUrl');
   if (attachment.kind === 'video') {
@@ -39,6 +41,7 @@ export function MediaThumbnail({
         <Image
           key={uri}
           source={{ uri }}
+          resizeMode={resizeMode}
           resizeMethod="resize"
           className="absolute inset-0"
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/src/components/ui/badge';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { Text } from '@/src/components/ui/text';
+import { getWaitReason } from '@/src/libs/outbox-entry';
 import type { TimelineRow } from '@/src/libs/timeline-rows';
 import { useIsOnline } from '@/src/providers/device.provider';
 import { useOutbox } from '@/src/providers/outbox.provider';
@@ -16,17 +17,19 @@ function PendingStatus({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
+  const entries = useObserved(outbox.entries);
   const isSending = useObserved(outbox.sendingEntryId) === entry.id;
+  const reason = isSending ? null : getWaitReason(entry, entries, isOnline);
   const progress = useObserved(outbox.uploadProgress);
-  const percentages = listRequiredUploads(entry).map(
-    ({ id }) => progress[id] ?? 0,
-  );
+  const uploads = listRequiredUploads(entry);
+  const hasUploadStarted = uploads.some(({ id }) => id in progress);
+  const percentages = uploads.map(({ id }) => progress[id] ?? 0);
   const percent = Math.floor(
     percentages.reduce((sum, value) => sum + value, 0) /
       Math.max(1, percentages.length),
   );
 
-  if (isOnline && percent > 0 && percent < 100)
+  if (isOnline && hasUploadStarted && percent < 100)
     return (
       <ProgressBar
         label={t('outbox.uploading', { percent })}
@@ -48,8 +51,8 @@ function PendingStatus({ entry }: { entry: OutboxEntry }): ReactNode {
           {t(`outbox.flagPending.${entry.flag}.${entry.value ? 'on' : 'off'}`)}
         </Text>
       )}
-      {entry.type === 'write' && !isOnline && (
-        <Text variant="secondary">{t('outbox.offlineHint')}</Text>
+      {entry.type === 'write' && reason !== null && (
+        <Text variant="secondary">{t(`outbox.waitReasons.${reason}`)}</Text>
       )}
     </View>
   );

@@ -39,6 +39,8 @@ function useRecovery({ row, entry, failure }: FailedStatusProps): Recovery {
   const outbox = useOutbox();
   const { eventId, postId } = entry.target;
   const event = useListedEvent(eventId);
+  const wasRefusedForStatus =
+    failure.code === 'event_ended' || failure.code === 'event_not_live';
   const hasReopenExpired =
     event?.status === 'ended' && !canReopen(event, Date.now());
 
@@ -63,6 +65,12 @@ function useRecovery({ row, entry, failure }: FailedStatusProps): Recovery {
       message: t('outbox.postDeleted'),
       label: t('outbox.discardPost'),
       runRecovery: confirmDiscardEntry,
+    };
+  if (wasRefusedForStatus && event?.status === 'live')
+    return {
+      message: t('outbox.eventLive'),
+      label: t('outbox.sendNow'),
+      runRecovery: () => outbox.retryEventEntries(eventId, failure.code),
     };
   if (failure.code === 'event_ended' && hasReopenExpired)
     return {

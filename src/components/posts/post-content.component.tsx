@@ -12,16 +12,24 @@ export function PostContent({
   maxLines,
 }: {
   content: PostDraft;
-  maxLines: number;
+  /** Collapses the body. Without it, the whole text is shown and can be selected. */
+  maxLines?: number;
 }): ReactNode {
   const { t } = useTranslation();
   const { headline, body, quoteBy, correction, attachments } = content;
-  const bodyText = body ? (
-    <CollapsibleText text={body} maxLines={maxLines} />
-  ) : null;
+  const isFullText = maxLines === undefined;
+  const bodyText =
+    body !== '' &&
+    (isFullText ? (
+      <LinkedText selectable text={body} />
+    ) : (
+      <CollapsibleText text={body} maxLines={maxLines} />
+    ));
   return (
     <>
-      {headline ? <LinkedText variant="heading" text={headline} /> : null}
+      {headline ? (
+        <LinkedText variant="heading" selectable={isFullText} text={headline} />
+      ) : null}
       {quoteBy ? (
         <View className="gap-1 border-l-[3px] border-accent pl-3">
           {bodyText}
@@ -38,7 +46,12 @@ export function PostContent({
           <Text variant="label" className="uppercase tracking-wider">
             {t('posts.fields.correction')}
           </Text>
-          <LinkedText variant="secondary" tone="ink" text={correction} />
+          <LinkedText
+            variant="secondary"
+            tone="ink"
+            selectable={isFullText}
+            text={correction}
+          />
         </View>
       ) : null}
     </>

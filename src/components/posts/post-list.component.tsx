@@ -7,6 +7,7 @@ import {
   type Ref,
 } from 'react';
 import { getTopAnchoredKey, PagedList } from '@/src/components/ui/paged-list';
+import { findEditorName } from '@/src/libs/presence';
 import type { TimelineRow } from '@/src/libs/timeline-rows';
 import { useConsole } from '@/src/providers/console.provider';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
@@ -29,15 +30,8 @@ function PostRowWithPresence({
 }): ReactNode {
   const { presence } = useConsole().feed;
   const { me } = useNewsroom();
-  const editorName = useSyncExternalStore(
-    presence.subscribe,
-    () =>
-      presence
-        .current()
-        ?.members.find(
-          ({ userId, editingPostId }) =>
-            userId !== me.id && editingPostId === row.post?.id,
-        )?.name,
+  const editorName = useSyncExternalStore(presence.subscribe, () =>
+    findEditorName(presence.current(), row.target.postId, me.id),
   );
   return <PostRow row={row} editorName={editorName} onOpenMenu={onOpenMenu} />;
 }

@@ -25,6 +25,21 @@ interface PostRowProps {
   onOpenMenu(row: TimelineRow): void;
 }
 
+/** Shown beside the time, so that they are seen before the text. */
+function StateBadges({ row }: Pick<PostRowProps, 'row'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {row.state === 'draft' && (
+        <Badge tone="warning" icon="file-text-o" label={t('posts.draft')} />
+      )}
+      {row.pinned && (
+        <Badge tone="primary" icon="thumb-tack" label={t('posts.pinned')} />
+      )}
+    </>
+  );
+}
+
 function PostBadges({
   row,
   editorName,
@@ -37,22 +52,6 @@ function PostBadges({
   );
   const { filedAt, editedAt } = row.post ?? {};
   const badges = [
-    row.state === 'draft' && (
-      <Badge
-        key="draft"
-        tone="warning"
-        icon="file-text-o"
-        label={t('posts.draft')}
-      />
-    ),
-    row.pinned && (
-      <Badge
-        key="pinned"
-        tone="primary"
-        icon="thumb-tack"
-        label={t('posts.pinned')}
-      />
-    ),
     row.keyMoment && (
       <Badge
         key="keyMoment"
@@ -131,11 +130,14 @@ export const PostRow = memo(function PostRow({
           >
             {byline}
           </Text>
-          <Text variant="label" className="font-inter">
-            {formatDayAndTime(
-              post?.publishedAt ?? post?.updatedAt ?? entry?.createdAt,
-            )}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Text variant="label" className="font-inter">
+              {formatDayAndTime(
+                post?.publishedAt ?? post?.updatedAt ?? entry?.createdAt,
+              )}
+            </Text>
+            <StateBadges row={row} />
+          </View>
         </View>
         {hasMenu && (
           <IconButton

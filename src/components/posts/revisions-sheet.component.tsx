@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Sheet } from '@/src/components/ui/sheet';
 import { PendingState } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
-import { joinPostText } from '@/src/libs/post-draft';
 import { formatDayAndTime } from '@/src/libs/time';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
 import { fetchRevisions } from '@/src/service/post.service';
 import { useRequest } from '@/src/store/useRequest';
+import { PostContent } from './post-content.component';
 
 export function RevisionsSheet({
   postId,
@@ -35,18 +35,19 @@ export function RevisionsSheet({
         <Text tone="muted">{t('posts.history.empty')}</Text>
       )}
       {data?.items.map(revision => (
-        <View key={revision.id} className="gap-1 rounded-2xl bg-sunken p-4">
+        <View key={revision.id} className="gap-2 rounded-2xl bg-sunken p-4">
           <Text variant="label">
             {t('posts.history.replaced', {
               name: revision.replacedByName ?? t('posts.history.feed'),
               time: formatDayAndTime(revision.replacedAt),
             })}
           </Text>
-          <Text selectable>
-            {[joinPostText(revision), ...revision.captions]
-              .filter(Boolean)
-              .join('\n\n')}
-          </Text>
+          <PostContent content={{ ...revision, attachments: [] }} />
+          {revision.captions.filter(Boolean).map((caption, index) => (
+            <Text key={index} selectable variant="secondary">
+              {t('posts.history.caption', { caption })}
+            </Text>
+          ))}
         </View>
       ))}
     </Sheet>

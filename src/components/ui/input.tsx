@@ -15,7 +15,15 @@ const Box = createInput<ViewProps, ViewProps, ViewProps, TextBoxProps>({
 // gluestack types a ref as the component's props, though it holds the text input.
 const Entry = Box.Input as ComponentType<TextBoxProps>;
 
-export type InputProps = FieldProps & TextBoxProps;
+export interface InputProps extends FieldProps, TextBoxProps {
+  /** For a single paragraph. The input starts as one line and grows, and Return ends the input. */
+  isWrapping?: boolean;
+}
+
+const WRAPPING_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+} as const;
 
 /** For addresses and codes, which the keyboard must not correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -32,6 +40,7 @@ export function Input({
   error,
   readOnly,
   secureTextEntry,
+  isWrapping,
   ...props
 }: InputProps): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +59,7 @@ export function Input({
           secureTextEntry={secureTextEntry && !isRevealed}
           className={`flex-1 px-4 py-3 ${props.multiline ? 'min-h-[112px]' : 'min-h-[48px]'}`}
           {...(secureTextEntry && VERBATIM)}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...props}
         />
         {secureTextEntry && (

@@ -57,6 +57,7 @@ export function createUploadManager(
     const onProgress = (fraction: number): void =>
       setProgress(attachment.id, fraction);
     runningUploads.set(attachment.id, controller);
+    onProgress(0);
     try {
       const options = {
         orgId: entry.target.orgId,
