@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { useDevice } from '@/src/providers/device.provider';
 import type { Action, IconName } from '@/src/types/ui.type';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
@@ -29,9 +30,17 @@ export function Banner({
   action,
   isInset,
 }: BannerProps): ReactNode {
+  const { screenReader } = useDevice();
+  const isError = tone === 'danger';
+
+  // iOS ignores `aria-live`.
+  useEffect(() => {
+    if (isError && Platform.OS === 'ios') screenReader.announce(message);
+  }, [isError, message, screenReader]);
+
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={isError ? 'alert' : 'status'}
       aria-live="polite"
       className={`flex-row items-center gap-3 px-4 ${TINTS[tone]} ${isInset ? 'rounded-2xl py-1' : ''}`}
     >

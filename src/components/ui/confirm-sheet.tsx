@@ -29,7 +29,7 @@ export function ConfirmSheet(): ReactNode {
         setAnswer(null);
       }}
     >
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <View className="gap-2 px-5 pb-4 pt-1">
           <Text tone="muted" className="pb-3">
             {question.message}

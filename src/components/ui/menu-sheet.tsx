@@ -33,7 +33,10 @@ export function MenuSheet({
         outcome?.chosen?.onPress();
       }}
     >
-      <ScrollView contentContainerClassName="pb-3">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="pb-3"
+      >
         {actions
           .filter(action => action !== false)
           .map(action => (
