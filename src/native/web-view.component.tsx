@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { WebView as SystemWebView } from 'react-native-webview';
+import {
+  WebView as SystemWebView,
+  type WebViewMessageEvent,
+} from 'react-native-webview';
+import { buildFormDraftScript } from '@/src/libs/form-draft-script';
 import type { WebViewProps } from '@/src/types/device.type';
 import { links } from './links';
 import { destinationOf, isWebAddress } from './web-navigation';
@@ -10,10 +14,13 @@ const EVERY_ORIGIN = ['*'];
 export function WebView({
   source,
   title,
+  formDraft,
   onLoad,
   onError,
 }: WebViewProps): ReactElement {
   const fail = (): void => onError();
+  const handleMessage = ({ nativeEvent }: WebViewMessageEvent): void =>
+    formDraft?.onChange(JSON.parse(nativeEvent.data));
   return (
     <SystemWebView
       source={source}
@@ -29,6 +36,8 @@ export function WebView({
       onOpenWindow={({ nativeEvent: { targetUrl } }) => {
         if (isWebAddress(targetUrl)) void links.open(targetUrl);
       }}
+      injectedJavaScript={formDraft && buildFormDraftScript(formDraft.values)}
+      onMessage={formDraft && handleMessage}
       onLoad={() => onLoad()}
       onError={fail}
       onHttpError={fail}

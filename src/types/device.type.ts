@@ -82,10 +82,19 @@ export interface VideoProps {
   onError(): void;
 }
 
+/** Holds the unsaved input of a page's form outside the web view. */
+export interface WebFormDraft {
+  /** By field name. Filled into the form of each page that loads. */
+  values: Record<string, string> | null;
+  /** Called with all fields after each edit, and with null when a page without a form loads. */
+  onChange(values: WebFormDraft['values']): void;
+}
+
 export interface WebViewProps {
   source: { uri: string } | { html: string; baseUrl: string };
   /** For screen readers. */
   title: string;
+  formDraft?: WebFormDraft;
   onLoad(): void;
   onError(): void;
 }

@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 import { upsertEarnings } from '../../server/src/earnings/earnings.queries';
 import { setPartnerStatus } from '../../server/src/earnings/partner.queries';
 import {
   clickButton,
+  clickSheetButton,
   expect,
   expectAccessible,
   flipSwitches,
@@ -12,6 +13,21 @@ import {
 async function openEarnings(app: Page) {
   await app.getByText('Settings', { exact: true }).click();
   await app.getByRole('button', { name: 'Earnings' }).click();
+}
+
+async function openPayoutForm(app: Page) {
+  await openEarnings(app);
+  await clickButton(app, 'Set up payouts');
+  const form = app.frameLocator('iframe[title="Payout details"]');
+  // Unlike `fill`, a click waits until the loading overlay has gone.
+  await form.getByLabel('Payee’s name').click();
+  return form;
+}
+
+async function fillPayee(form: Page | FrameLocator) {
+  await form.getByLabel('Payee’s name').fill('Gazette Ltd');
+  await form.getByLabel('Country').selectOption('Norway');
+  await form.getByLabel('E-mail').fill('pay@gazette.test');
 }
 
 test('Earnings shows the partner status, the balances and the monthly rows', async ({
@@ -71,16 +87,38 @@ test('the owner saves payout details in the web view', async ({
   openApp,
 }) => {
   const app = await openApp(newsroom.owner);
-  await openEarnings(app);
-  await clickButton(app, 'Set up payouts');
-  const form = app.frameLocator('iframe[title="Payout details"]');
-  await form.getByLabel('Payee’s name').fill('Gazette Ltd');
-  await form.getByLabel('Country').selectOption('Norway');
-  await form.getByLabel('E-mail').fill('pay@gazette.test');
+  const form = await openPayoutForm(app);
+  await fillPayee(form);
   await form.getByRole('button', { name: 'Save details' }).click();
   await expect(form.getByText('Payout details saved')).toBeVisible();
   await clickButton(app, 'Back');
   await expect(app.getByText('Payouts go to Gazette Ltd')).toBeVisible();
+});
+
+test('leaving the payout form with unsaved input asks first', async ({
+  newsroom,
+  openApp,
+}) => {
+  const app = await openApp(newsroom.owner);
+  const form = await openPayoutForm(app);
+  await fillPayee(form);
+  await clickButton(app, 'Back');
+  await clickSheetButton(app, 'Keep editing');
+  await expect(form.getByLabel('Payee’s name')).toHaveValue('Gazette Ltd');
+});
+
+test('the payout form keeps its input after a failed save', async ({
+  newsroom,
+  openApp,
+}) => {
+  const app = await openApp(newsroom.owner);
+  const form = await openPayoutForm(app);
+  await fillPayee(form);
+  await flipSwitches(app, { airplane: true });
+  await form.getByRole('button', { name: 'Save details' }).click();
+  await expect(app.getByText('You’re offline')).toBeVisible();
+  await flipSwitches(app, { airplane: false });
+  await expect(form.getByLabel('Payee’s name')).toHaveValue('Gazette Ltd');
 });
 
 test('a page that failed to load offline loads when the device reconnects', async ({
@@ -107,9 +145,7 @@ test('the payout form works as a top-level page, under its security headers', as
   const page = await openBrowser();
   await page.goto(link.url);
   await expectAccessible(page);
-  await page.getByLabel('Payee’s name').fill('Gazette Ltd');
-  await page.getByLabel('Country').selectOption('Norway');
-  await page.getByLabel('E-mail').fill('pay@gazette.test');
+  await fillPayee(page);
   await clickButton(page, 'Save details');
   await expect(page.getByRole('heading')).toHaveText('Payout details saved');
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { WebViewProps } from '@/src/types/device.type';
+import { buildFormDraftScript } from '@/src/libs/form-draft-script';
+import type { WebFormDraft, WebViewProps } from '@/src/types/device.type';
 import { FILL } from './fill';
 import { online } from './system-state';
 
@@ -46,6 +47,20 @@ async function fetchPage(
   return response.text();
 }
 
+/** Runs the native web view's injected script against `page` from outside its frame, which allows no scripts. */
+function bindFormDraft(
+  page: Document,
+  { values, onChange }: WebFormDraft,
+): void {
+  const postMessage = (data: string): void => onChange(JSON.parse(data));
+  const runScript = new Function(
+    'window',
+    'document',
+    buildFormDraftScript(values),
+  );
+  runScript({ ReactNativeWebView: { postMessage } }, page);
+}
+
 /**
  * A phone's web view is a top-level window, but the server's pages refuse to load in a frame.
  * So the page is fetched and shown without scripts, and its form is posted back to `uri`.
@@ -53,6 +68,7 @@ async function fetchPage(
 function FetchedFrame({
   uri,
   title,
+  formDraft,
   onLoad,
   onError,
 }: FrameProps & { uri: string }): ReactElement | null {
@@ -81,7 +97,9 @@ function FetchedFrame({
       title={title}
       style={FILL}
       onLoad={({ currentTarget }) => {
-        currentTarget.contentDocument?.addEventListener('submit', submitForm);
+        const page = currentTarget.contentDocument!;
+        page.addEventListener('submit', submitForm);
+        if (formDraft) bindFormDraft(page, formDraft);
         onLoad();
       }}
     />

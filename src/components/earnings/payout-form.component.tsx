@@ -6,9 +6,15 @@ import { useDevice } from '@/src/providers/device.provider';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
 import { createPayoutLink } from '@/src/service/earnings.service';
 import { useRequest } from '@/src/store/useRequest';
+import type { WebFormDraft } from '@/src/types/device.type';
+
+interface PayoutFormProps {
+  draft: WebFormDraft;
+  onRetry(): void;
+}
 
 /** Requests a signed link, and shows the server's form in a web view. */
-export function PayoutForm({ onRetry }: { onRetry(): void }): ReactNode {
+export function PayoutForm({ draft, onRetry }: PayoutFormProps): ReactNode {
   const { t } = useTranslation();
   const { WebView } = useDevice();
   const { session, membership } = useNewsroom();
@@ -33,6 +39,7 @@ export function PayoutForm({ onRetry }: { onRetry(): void }): ReactNode {
       <WebView
         source={{ uri: linkRequest.data.url }}
         title={t('earnings.payout.title')}
+        formDraft={draft}
         onLoad={() => setIsLoaded(true)}
         onError={() => setLoadError(new Error('The web view failed to load'))}
       />
