@@ -33,9 +33,20 @@ export const SOCIAL_LIMITS = {
   maxReadBudget: 1_000_000,
 } as const;
 
+export const MAX_CROSS_POST_PHOTOS: Record<CrossPostNetwork, number> = {
+  twitter: 4,
+  facebook: 10,
+};
+
 /** Why auto-post never takes an item. */
 export type HoldReason =
   'repost' | 'reply' | 'sensitive' | 'abuse' | 'own-post';
+
+export interface CardTextRun {
+  text: string;
+  /** Set if the run is a link. */
+  url?: string;
+}
 
 /** The public part of an item. With an empty `text` and no `mediaUrl`, it is shown as a plain link. */
 export interface SocialCard {
@@ -45,10 +56,12 @@ export interface SocialCard {
   author: string;
   /** Without the leading @. */
   authorHandle: string | null;
+  /** The author's profile. */
+  authorUrl: string | null;
   avatarUrl: string | null;
   text: string;
-  /** The URLs in `text`, for `textRuns`. */
-  links: string[];
+  /** What the card shows: `text` with its links or, if `text` is empty, `permalink`. */
+  textRuns: CardTextRun[];
   /** A still image, served by this server. */
   mediaUrl: string | null;
   mediaAlt: string;
@@ -59,6 +72,8 @@ export interface SocialCard {
   postedAt: string;
   /** False when the source gave no date, in which case `postedAt` is when the item was first seen. */
   isDateKnown: boolean;
+  /** True for a post on X that had been edited when it was read. */
+  isEdited: boolean;
 }
 
 export interface SocialItem extends SocialCard {

@@ -80,14 +80,16 @@ function createAccountRoutes(state: StandInState): Router {
         expires_in: 5_180_000,
       });
     })
-    .get('/instagram_oembed', ({ query }, response) =>
-      state.findPost(String(query.url).split('/').at(-2))
-        ? response.json({
-            version: '1.0',
-            type: 'rich',
-            html: '<blockquote></blockquote>',
-          })
-        : sendGraphError(response, 24),
+    .get(
+      ['/instagram_oembed', '/oembed_post', '/oembed_video'],
+      ({ url }, response) =>
+        state.findPostInUrl(url)
+          ? response.json({
+              version: '1.0',
+              type: 'rich',
+              html: '<blockquote></blockquote>',
+            })
+          : sendGraphError(response, 24),
     )
     .use((request, response, next) => {
       const token = getBearerToken(request);

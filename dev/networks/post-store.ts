@@ -22,6 +22,8 @@ export interface PostStore {
   addPost(post: NewStandInPost): StandInPost;
   deletePost(id: string): boolean;
   findPost(id: string | undefined): StandInPost | undefined;
+  /** Finds the post whose id is a path segment or a query value of `url`. */
+  findPostInUrl(url: string): StandInPost | undefined;
   /** Newest first. */
   listPosts(network?: SocialNetwork, handle?: string): StandInPost[];
 }
@@ -83,6 +85,11 @@ export function createPostStore(): PostStore {
     },
     deletePost: id => postsById.delete(id),
     findPost: (id = '') => postsById.get(id),
+    findPostInUrl: url =>
+      decodeURIComponent(url)
+        .split(/[/?=&]/)
+        .map(id => postsById.get(id))
+        .find(Boolean),
     listPosts: (network, handle) =>
       [...postsById.values()]
         .filter(

@@ -15,24 +15,27 @@ const EMBED_PATHS = {
   Reddit: '/embed.reddit.com',
 };
 
-function renderRss(handle: string, posts: StandInPost[]): string {
+/** Maps the route of each short link or share link to the URL prefix of its target. A link's code is its post's id. */
+const REDIRECT_ROUTES = {
+  '/t.co/:id': 'https://twitter.com/i/status/',
+  '/fb.watch/:id': 'https://www.facebook.com/watch/?v=',
+  '/www.facebook.com/share/p/:id': 'https://www.facebook.com/page/posts/',
+  '/www.instagram.com/share/p/:id': 'https://www.instagram.com/p/',
+  '/www.reddit.com/r/:community/s/:id': 'https://www.reddit.com/comments/',
+};
+
+function renderRss(state: StandInState, handle: string): string {
+  const posts = state.listPosts('news', handle);
   const items = posts.map(
     post => `<item><guid isPermaLink="false">${post.id}</guid><title>${escapeHtml(post.text)}</title>
-      <link>https://${handle}.example/${post.id}</link><pubDate>${new Date(post.postedAt).toUTCString()}</pubDate></item>`,
+      <link>${state.getArticleUrl(post.id)}</link><pubDate>${new Date(post.postedAt).toUTCString()}</pubDate></item>`,
   );
   return `<?xml version="1.0"?><rss version="2.0"><channel><title>${escapeHtml(posts[0]?.name ?? handle)}</title>${items.join('')}</channel></rss>`;
 }
 
-/** Serves all that needs no token: consent pages, oEmbed, embeds, short links, images and feeds. */
+/** Serves all that needs no token: consent pages, oEmbed, embeds, short links, images, feeds and their site. */
 export function createPublicSites(state: StandInState): Router {
   const routes = Router();
-
-  function findPostInUrl(url: string): StandInPost | undefined {
-    return decodeURIComponent(url)
-      .split(/[/?=&]/)
-      .map(state.findPost)
-      .find(Boolean);
-  }
 
   function createOembedHandler(
     toOembed: (post: StandInPost) => object,
@@ -40,7 +43,7 @@ export function createPublicSites(state: StandInState): Router {
     return (request, response) => {
       if (CONTROL_POST_URL.test(String(request.query.url)))
         return response.json({ version: '1.0' });
-      const post = findPostInUrl(request.url);
+      const post = state.findPostInUrl(request.url);
       if (!post) return response.status(404).send('Not Found');
       return post.isProtected
         ? response.status(403).json({ error: 'Not authorized' })
@@ -50,7 +53,13 @@ export function createPublicSites(state: StandInState): Router {
 
   for (const [networkName, path] of Object.entries(EMBED_PATHS))
     routes.use(path, (request, response) =>
-      response.send(renderEmbedPage(networkName, findPostInUrl(request.url))),
+      response.send(
+        renderEmbedPage(networkName, state.findPostInUrl(request.url)),
+      ),
+    );
+  for (const [route, targetPrefix] of Object.entries(REDIRECT_ROUTES))
+    routes.get(route, ({ params }, response) =>
+      response.redirect(301, targetPrefix + params.id),
     );
 
   return routes
@@ -93,15 +102,15 @@ export function createPublicSites(state: StandInState): Router {
         author_name: handle,
       })),
     )
-    .get('/t.co/:id', ({ params }, response) =>
-      response.redirect(301, `https://twitter.com/i/status/${params.id}`),
-    )
+    .get('/', (_request, response) => response.send('Stand-in news site'))
+    .get('/articles/:id', ({ params }, response) => {
+      const post = state.findPost(params.id);
+      response.status(post ? 200 : 404).send(renderEmbedPage('News', post));
+    })
     .get('/images/:seed.jpg', async ({ params }, response) =>
       response.type('jpeg').send(await drawImage(params.seed)),
     )
     .get('/feeds/:handle.xml', ({ params: { handle } }, response) =>
-      response
-        .type('application/rss+xml')
-        .send(renderRss(handle, state.listPosts('news', handle))),
+      response.type('application/rss+xml').send(renderRss(state, handle)),
     );
 }

@@ -14,6 +14,7 @@ export function createStandInState(getBaseUrl: () => string): StandInState {
     ...createOAuthServer(),
     rateLimitedNetworks: new Set(),
     getImageUrl: seed => `${getBaseUrl()}/images/${seed}.jpg`,
+    getArticleUrl: postId => `${getBaseUrl()}/articles/${postId}`,
     getFeedUrl: handle => `${getBaseUrl()}/feeds/${handle}.xml`,
   };
 }

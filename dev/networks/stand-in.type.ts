@@ -6,5 +6,6 @@ export interface StandInState extends PostStore, OAuthServer {
   /** Networks whose API answers with its rate-limit error. */
   rateLimitedNetworks: Set<ConnectionNetwork>;
   getImageUrl(seed: string): string;
+  getArticleUrl(postId: string): string;
   getFeedUrl(handle: string): string;
 }

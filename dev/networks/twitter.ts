@@ -32,7 +32,10 @@ function toWirePost(post: StandInPost): object {
   const urls: object[] = [];
   const text = post.text.replace(/https?:\/\/\S+/g, expandedUrl => {
     const url = `https://t.co/link${urls.length}`;
-    urls.push({ url, expanded_url: expandedUrl });
+    const displayUrl = expandedUrl
+      .replace(/^https?:\/\/(www\.)?/, '')
+      .replace(/(?<=^.{26}).+/, '…');
+    urls.push({ url, expanded_url: expandedUrl, display_url: displayUrl });
     return url;
   });
   return {

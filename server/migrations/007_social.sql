@@ -78,6 +78,8 @@ CREATE TABLE social_items (
   author_handle text,
   avatar_url text,
   text text NOT NULL DEFAULT '',
+  -- The `ShortLink`s of a post on X.
+  short_links jsonb NOT NULL DEFAULT '[]',
   media_url text,
   media_alt text NOT NULL DEFAULT '',
   permalink text NOT NULL,
@@ -91,6 +93,8 @@ CREATE TABLE social_items (
   is_queued boolean NOT NULL DEFAULT false,
   -- When to check that an added item still exists at its source.
   verify_at timestamptz,
+  -- How many link checks in a row did not find it. NULL until the link is known to have worked.
+  miss_count integer,
   -- True once it was deleted at its source. Its content is then erased.
   is_removed boolean NOT NULL DEFAULT false,
   stamp bigint NOT NULL,

@@ -2,17 +2,84 @@
 /** @jsxImportSource preact */
 import type { PublicPost } from '@pressrow/contract/public.type';
 import { getUrlHost } from '@pressrow/contract/social-host';
-import { NETWORK_NAMES } from '@pressrow/contract/social.type';
+import {
+  NETWORK_NAMES,
+  type SocialCard as Card,
+} from '@pressrow/contract/social.type';
+import { X_LOGO_PATH } from '@pressrow/contract/x-logo';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { useClock } from '../language/clock';
 import { useWording } from '../language/language';
-import { TypedText } from '../post/typed-text';
 import { socialWording } from './social.wording';
+
+const NEW_TAB = { target: '_blank', rel: 'noopener' };
 
 /** The frame replaces the button that had the focus. */
 function focusFrame(frame: HTMLIFrameElement | null): void {
   frame?.focus();
+}
+
+function CardHeader({
+  card,
+  sourceName,
+}: {
+  card: Card;
+  sourceName: string;
+}): VNode {
+  return (
+    <figcaption>
+      {card.author && (
+        <a
+          class="social-author"
+          href={card.authorUrl ?? undefined}
+          {...NEW_TAB}
+        >
+          {card.avatarUrl && <img src={card.avatarUrl} alt="" loading="lazy" />}
+          <p>
+            <b dir="auto">{card.author}</b>
+            {card.authorHandle && (
+              <span class="small" dir="ltr">
+                @{card.authorHandle}
+              </span>
+            )}
+          </p>
+        </a>
+      )}
+      {card.permalink && (
+        <a class="social-source" href={card.permalink} {...NEW_TAB}>
+          {card.network === 'twitter' ? (
+            <svg role="img" aria-label={sourceName} viewBox="0 0 24 24">
+              <path d={X_LOGO_PATH} />
+            </svg>
+          ) : (
+            sourceName
+          )}
+        </a>
+      )}
+    </figcaption>
+  );
+}
+
+function CardBody({ card }: { card: Card }): VNode {
+  return (
+    <>
+      <p class="typed" dir="auto">
+        {card.textRuns.map(({ text, url }) =>
+          url ? (
+            <a href={url} dir="auto" {...NEW_TAB}>
+              {text}
+            </a>
+          ) : (
+            text
+          ),
+        )}
+      </p>
+      {card.mediaUrl && (
+        <img src={card.mediaUrl} alt={card.mediaAlt} loading="lazy" />
+      )}
+    </>
+  );
 }
 
 /** Contacts the network only after the reader asks for its embed. */
@@ -25,25 +92,9 @@ export function SocialCard({ post }: { post: PublicPost }): VNode | null {
   const { network, permalink, embedUrl } = card;
   const sourceName =
     network === 'news' ? getUrlHost(permalink) : NETWORK_NAMES[network];
-  const linkProps = {
-    href: permalink || undefined,
-    target: '_blank',
-    rel: 'noopener',
-  };
   return (
     <figure class={`social ${network}`}>
-      <figcaption>
-        {card.avatarUrl && <img src={card.avatarUrl} alt="" loading="lazy" />}
-        {card.author && (
-          <p>
-            <b dir="auto">{card.author}</b>
-            {card.authorHandle && (
-              <span class="small">@{card.authorHandle}</span>
-            )}
-          </p>
-        )}
-        {permalink && <a {...linkProps}>{sourceName}</a>}
-      </figcaption>
+      <CardHeader card={card} sourceName={sourceName} />
       {embedUrl && isEmbedLoaded ? (
         <iframe
           ref={focusFrame}
@@ -54,18 +105,20 @@ export function SocialCard({ post }: { post: PublicPost }): VNode | null {
           sandbox="allow-scripts allow-same-origin allow-popups allow-popups-to-escape-sandbox"
         />
       ) : (
-        <>
-          <TypedText
-            text={card.text || permalink}
-            links={card.text ? card.links : [permalink]}
-          />
-          {card.mediaUrl && (
-            <img src={card.mediaUrl} alt={card.mediaAlt} loading="lazy" />
-          )}
-        </>
+        <CardBody card={card} />
       )}
       <footer class="small">
-        {card.isDateKnown && <a {...linkProps}>{clock.full(card.postedAt)}</a>}
+        {card.isDateKnown && (
+          <a href={permalink || undefined} {...NEW_TAB}>
+            {card.isEdited && `${say('edited')} · `}
+            {clock.full(card.postedAt)}
+          </a>
+        )}
+        {network === 'twitter' && (
+          <a class="social-permalink" href={permalink} {...NEW_TAB}>
+            {say('viewOn', sourceName)}
+          </a>
+        )}
         {post.origin === 'auto-post' && <span>{say('autoPosted')}</span>}
         {embedUrl && !isEmbedLoaded && (
           <button type="button" onClick={() => setIsEmbedLoaded(true)}>

@@ -8,6 +8,14 @@ export const socialWording = {
     'Charger depuis {}',
     'Von {} laden',
   ],
+  viewOn: [
+    'View on {}',
+    'Ver en {}',
+    'Ver no {}',
+    'Voir sur {}',
+    'Auf {} ansehen',
+  ],
+  edited: ['Edited', 'Editado', 'Editado', 'Modifié', 'Bearbeitet'],
   autoPosted: [
     'Posted automatically',
     'Publicación automática',

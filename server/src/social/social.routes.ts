@@ -10,6 +10,7 @@ import { createDeletionCheckJob } from './stream/deletion-check.job';
 import { registerItemImages } from './stream/item-image.routes';
 import { createItemChangeSource } from './stream/item.queries';
 import { registerItemRoutes } from './stream/item.routes';
+import { createLinkCheckJob } from './stream/link-check.job';
 
 export function registerSocial(context: AppContext): void {
   context.live.changeSources.push(createItemChangeSource(context));
@@ -21,5 +22,6 @@ export function registerSocial(context: AppContext): void {
   registerRemoteJob(context, createSourcePollJob(context));
   registerRemoteJob(context, createCrossPostJob(context));
   registerRemoteJob(context, createDeletionCheckJob(context));
+  registerRemoteJob(context, createLinkCheckJob(context));
   context.jobs.push(createAutoPostJob(context));
 }

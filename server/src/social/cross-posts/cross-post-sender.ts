@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { PostMedia } from '@pressrow/contract/media.type';
 import { postLink } from '@pressrow/contract/post-rules';
 import type { CrossPostNetwork } from '@pressrow/contract/post.type';
+import { MAX_CROSS_POST_PHOTOS } from '@pressrow/contract/social.type';
 import { MINUTE, SECOND } from '@pressrow/contract/time';
 import type { AppContext } from '../../context.type';
 import { getEventRecord } from '../../events/event.queries';
@@ -37,7 +38,6 @@ export interface OutgoingCrossPost extends ClaimedCrossPost {
 /** Longer than the timeout of a create call, so that a claim never expires while that call is in progress. */
 export const CLAIM_TIMEOUT_MS = 40 * SECOND;
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE;
-const MAX_PHOTO_COUNTS = { twitter: 4, facebook: 10 };
 /** Under the limits of both networks. */
 const MAX_PHOTO_BYTES = 4_000_000;
 
@@ -108,7 +108,7 @@ export async function sendCrossPost(
     });
   const photos = post.media
     .filter(({ kind }) => kind === 'photo')
-    .slice(0, MAX_PHOTO_COUNTS[network]);
+    .slice(0, MAX_CROSS_POST_PHOTOS[network]);
   const mediaIds = await Promise.all(
     photos.map(async photo =>
       publisher.uploadPhoto(account, await readPhoto(context, photo)),

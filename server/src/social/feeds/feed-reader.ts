@@ -69,18 +69,27 @@ async function parseOrReject(
   }
 }
 
+export function getCharset(contentType: string): string | undefined {
+  return /charset="?([\w-]+)/i.exec(contentType)?.[1];
+}
+
+/** Joins `title` and the start of `summary`, unless they are the same. */
+export function buildArticleText(title?: string, summary?: string): string {
+  const shortSummary = truncateText(
+    (summary ?? '').replace(/\s+/g, ' ').trim(),
+    MAX_SUMMARY_LENGTH,
+  );
+  return [...new Set([title?.trim(), shortSummary])]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
 function toItem(
   feedUrl: string,
   document: FeedDocument,
   entry: FeedEntry,
 ): FetchedItem {
-  const summary = truncateText(
-    (entry.summary ?? '').replace(/\s+/g, ' ').trim(),
-    MAX_SUMMARY_LENGTH,
-  );
-  const text = [...new Set([entry.title?.trim(), summary])]
-    .filter(Boolean)
-    .join('\n\n');
+  const text = buildArticleText(entry.title, entry.summary);
   return {
     network: 'news',
     externalId: hashContent(`${feedUrl} ${entry.id ?? entry.link ?? text}`),
@@ -118,9 +127,7 @@ export async function readFeed(
   };
   if (nextCursor.bodyHash === cursor?.bodyHash)
     return { items: [], cursor: nextCursor };
-  const charset = /charset="?([\w-]+)/i.exec(
-    headers.get('Content-Type') ?? '',
-  )?.[1];
+  const charset = getCharset(headers.get('Content-Type') ?? '');
   const document = await parseOrReject(parseFeed, body, url, charset);
   return {
     items: document.entries

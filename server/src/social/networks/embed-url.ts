@@ -13,6 +13,10 @@ export function listEmbedOrigins(endpoints: NetworkEndpoints): string[] {
   return [...new Set(baseUrls.map(url => new URL(url).origin))];
 }
 
+export function getFacebookEmbedKind(permalink: string): 'video' | 'post' {
+  return /\/(videos|watch|reel)\//.test(permalink) ? 'video' : 'post';
+}
+
 /** Returns null for a web page, and for a share link, whose code is not a post id. */
 export function buildEmbedUrl(
   endpoints: NetworkEndpoints,
@@ -23,12 +27,8 @@ export function buildEmbedUrl(
   switch (network) {
     case 'twitter':
       return `${endpoints.twitterEmbed}/embed/Tweet.html?dnt=true&id=${id}`;
-    case 'facebook': {
-      const plugin = /\/(videos|watch|reel)\//.test(permalink)
-        ? 'video'
-        : 'post';
-      return `${endpoints.facebookWeb}/plugins/${plugin}.php?href=${encodeURIComponent(permalink)}`;
-    }
+    case 'facebook':
+      return `${endpoints.facebookWeb}/plugins/${getFacebookEmbedKind(permalink)}.php?href=${encodeURIComponent(permalink)}`;
     case 'instagram':
       return `${endpoints.instagramWeb}/p/${id}/embed/captioned/`;
     case 'youtube':

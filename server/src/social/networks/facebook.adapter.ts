@@ -9,7 +9,7 @@ import {
 import type {
   FetchedItem,
   NetworkAccount,
-  NetworkAdapter,
+  VerifyingAdapter,
   PublishedPost,
   Publisher,
 } from './network.type';
@@ -76,7 +76,7 @@ function rethrowReadError(error: unknown): never {
   });
 }
 
-export function createFacebookAdapter(client: MetaClient): NetworkAdapter {
+export function createFacebookAdapter(client: MetaClient): VerifyingAdapter {
   const { callApi } = client;
 
   async function listPages(userToken: string): Promise<NetworkAccount[]> {

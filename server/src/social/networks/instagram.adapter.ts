@@ -1,7 +1,6 @@
 import { MINUTE } from '@pressrow/contract/time';
 import { getNextToken, type GraphList, type MetaClient } from './meta-client';
 import { NetworkError } from './network-error';
-import { filterGone } from './network-request';
 import type {
   FetchedItem,
   NetworkAccount,
@@ -143,15 +142,9 @@ export function createInstagramAdapter({
   return {
     oauth: createOAuth(SCOPES, listAccounts),
     pollIntervalMs: MINUTE,
-    // oEmbed allows 1,000 calls an hour.
-    verifyIntervalMs: 10 * MINUTE,
     readSource: (account, request) =>
       request.target.startsWith('#')
         ? readHashtag(account, request)
         : readAccount(account, request),
-    findDeleted: (_account, links) =>
-      filterGone(links, ({ permalink }) =>
-        callApi(null, '/instagram_oembed', { query: { url: permalink } }),
-      ),
   };
 }

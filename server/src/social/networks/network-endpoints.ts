@@ -5,6 +5,7 @@ export const PRODUCTION_NETWORK_ENDPOINTS = {
   twitterEmbed: 'https://platform.twitter.com',
   twitterShortLink: 'https://t.co',
   facebookWeb: 'https://www.facebook.com',
+  facebookShortLink: 'https://fb.watch',
   instagramWeb: 'https://www.instagram.com',
   metaGraph: 'https://graph.facebook.com',
   googleAccounts: 'https://accounts.google.com',

@@ -14,12 +14,21 @@ export type ItemLink = Pick<
   lookupId?: string | null;
 };
 
+/** A t.co link, which X requires to be shown as `displayUrl` and to point at `shortUrl`. */
+export interface ShortLink {
+  /** As it appears in the item's text. */
+  expandedUrl: string;
+  displayUrl: string;
+  shortUrl: string;
+}
+
 /** An item as its source returned it. Its fields are validated when it is stored. */
 export interface FetchedItem extends ItemLink {
   author?: string;
   authorHandle?: string;
   avatarUrl?: string;
   text?: string;
+  shortLinks?: ShortLink[];
   mediaUrl?: string;
   mediaAlt?: string;
   postedAt?: string;
@@ -86,8 +95,6 @@ export interface SourceResult {
 export interface NetworkAdapter {
   oauth: OAuthClient;
   pollIntervalMs: number;
-  /** How often an item on a live blog is checked for deletion. */
-  verifyIntervalMs: number;
   readSource(
     account: NetworkAccount,
     request: SourceRequest,
@@ -97,6 +104,12 @@ export interface NetworkAdapter {
     account: NetworkAccount | null,
     link: ItemLink,
   ): Promise<FetchedItem>;
+}
+
+/** The adapter of a network whose API can look up anyone's post by id. */
+export interface VerifyingAdapter extends NetworkAdapter {
+  /** How often an item on a live blog is checked for deletion. */
+  verifyIntervalMs: number;
   /** Returns those of `links` (at most 50) that the network reports as deleted or private. */
   findDeleted<Link extends ItemLink>(
     account: NetworkAccount | null,
@@ -126,11 +139,23 @@ export interface Publisher {
   deletePost(account: NetworkAccount, externalId: string): Promise<unknown>;
 }
 
+/** `unknown` covers every failure that says nothing about the link, such as a timeout or a 5xx. */
+export type LinkStatus = 'found' | 'missing' | 'unknown';
+
 /** The outbound clients of one server process. */
 export interface SocialClients {
   endpoints: NetworkEndpoints;
   configuredNetworks: ConnectionNetwork[];
-  adapters: Record<ConnectionNetwork, NetworkAdapter>;
+  adapters: {
+    twitter: VerifyingAdapter;
+    facebook: VerifyingAdapter;
+    instagram: NetworkAdapter;
+    youtube: VerifyingAdapter;
+  };
+  linkCheckers: Record<
+    'news' | 'facebook' | 'instagram',
+    (permalink: string) => Promise<LinkStatus>
+  >;
   publishers: Record<CrossPostNetwork, Publisher>;
   fetchGuarded: GuardedFetch;
   parseFeed: FeedParser;

@@ -11,6 +11,7 @@ import {
   createFacebookPublisher,
 } from './facebook.adapter';
 import { createInstagramAdapter } from './instagram.adapter';
+import { createLinkCheckers } from './link-checkers';
 import { createMetaClient } from './meta-client';
 import type { NetworkEndpoints } from './network-endpoints';
 import type { ClientCredentials, SocialClients } from './network.type';
@@ -42,6 +43,7 @@ export function createSocialClients(
     getCredentials('instagram'),
     settings.META_GRAPH_VERSION,
   );
+  const fetchGuarded = createGuardedFetch(settings.FEED_ALLOW_HOSTS);
   return {
     endpoints,
     configuredNetworks: CONNECTION_NETWORKS.filter(network =>
@@ -65,7 +67,8 @@ export function createSocialClients(
       twitter: createTwitterPublisher(createTwitterClient(endpoints, clock)),
       facebook: createFacebookPublisher(facebookClient),
     },
-    fetchGuarded: createGuardedFetch(settings.FEED_ALLOW_HOSTS),
+    linkCheckers: createLinkCheckers(fetchGuarded, facebookClient),
+    fetchGuarded,
     parseFeed,
     refreshMutex: createKeyedMutex(),
   };

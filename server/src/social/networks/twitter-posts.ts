@@ -1,6 +1,6 @@
 import type { HoldReason } from '@pressrow/contract/social.type';
 import { NetworkError } from './network-error';
-import type { FetchedItem } from './network.type';
+import type { FetchedItem, ShortLink } from './network.type';
 import type { ItemPage } from './paging';
 
 // X has two vocabularies, "post" and the older "tweet". Requests use the first, and responses are parsed in both.
@@ -8,7 +8,12 @@ import type { ItemPage } from './paging';
 interface PostText {
   text: string;
   entities?: {
-    urls?: { url: string; expanded_url?: string; media_key?: string }[];
+    urls?: {
+      url: string;
+      expanded_url?: string;
+      display_url?: string;
+      media_key?: string;
+    }[];
   };
 }
 
@@ -74,6 +79,15 @@ function getDisplayText({ text, entities }: PostText): string {
     .trim();
 }
 
+function listShortLinks({ entities }: PostText): ShortLink[] {
+  return (entities?.urls ?? []).flatMap(
+    ({ url, expanded_url, display_url, media_key }) =>
+      expanded_url && display_url && !media_key
+        ? { expandedUrl: expanded_url, displayUrl: display_url, shortUrl: url }
+        : [],
+  );
+}
+
 function getHoldReason(post: TwitterPost): HoldReason | undefined {
   const referenceTypes = (
     post.referenced_posts ??
@@ -97,6 +111,7 @@ export function toTwitterItems({
     const media = includes?.media?.find(
       ({ media_key }) => media_key === post.attachments?.media_keys?.[0],
     );
+    const fullText = post.note_post ?? post.note_tweet ?? post;
     return {
       network: 'twitter',
       // Each edit has a new id, so the first one identifies the post.
@@ -108,7 +123,8 @@ export function toTwitterItems({
       author: user?.name,
       authorHandle: user?.username,
       avatarUrl: user?.profile_image_url,
-      text: getDisplayText(post.note_post ?? post.note_tweet ?? post),
+      text: getDisplayText(fullText),
+      shortLinks: listShortLinks(fullText),
       mediaUrl: media?.url ?? media?.preview_image_url,
       mediaAlt: media?.alt_text,
       postedAt: post.created_at,

@@ -8,7 +8,7 @@ import type {
   FetchedItem,
   ItemLink,
   NetworkAccount,
-  NetworkAdapter,
+  VerifyingAdapter,
   SourceRequest,
   SourceResult,
 } from './network.type';
@@ -52,7 +52,7 @@ export function createTwitterAdapter(
   endpoints: NetworkEndpoints,
   credentials: ClientCredentials,
   clock: Clock,
-): NetworkAdapter {
+): VerifyingAdapter {
   const callApi = createTwitterClient(endpoints, clock);
 
   async function getUserId(

@@ -8,7 +8,7 @@ import type {
   FetchedItem,
   ItemLink,
   NetworkAccount,
-  NetworkAdapter,
+  VerifyingAdapter,
 } from './network.type';
 import { readNewPages, type ItemPage } from './paging';
 import { createGoogleOAuth, createYouTubeClient } from './youtube-client';
@@ -48,7 +48,7 @@ export function createYouTubeAdapter(
   endpoints: NetworkEndpoints,
   credentials: ClientCredentials,
   clock: Clock,
-): NetworkAdapter {
+): VerifyingAdapter {
   const listResources = createYouTubeClient(endpoints, clock);
 
   async function getUploadsPlaylistId(

@@ -17,6 +17,7 @@ import {
 } from '../../posts/post.service';
 import { toSocialItem, type ItemRow } from './item.projection';
 import { buildItemQuery, getItemRow, updateItemState } from './item.queries';
+import { USES_LINK_CHECK_SQL } from './link-check.job';
 
 export const ITEM_ACTIONS = ['dismiss', 'restore', 'skip'] as const;
 
@@ -32,13 +33,17 @@ export async function publishItem(
     clientId: randomUUID(),
   });
   await updateItemState(transaction, [item.id], 'added');
+  // A feed entry's link is assumed to have worked. Any other link is checked at once, to learn whether it works.
+  const isFeedEntry = item.network === 'news' && item.sourceKeys.length > 0;
   await transaction.db.execute(
-    'UPDATE social_items SET post_id = $2, verify_at = $3 WHERE id = $1',
+    `UPDATE social_items SET post_id = $2, miss_count = $3, verify_at = CASE WHEN ${USES_LINK_CHECK_SQL} THEN $4::timestamptz ELSE $5 END
+     WHERE id = $1`,
     [
       item.id,
       postId,
-      // An entry that leaves a feed has not been deleted, so news is never checked.
-      item.network === 'news' ? null : addMilliseconds(transaction.now, MINUTE),
+      isFeedEntry ? 0 : null,
+      transaction.now,
+      addMilliseconds(transaction.now, MINUTE),
     ],
   );
   return postId;

@@ -101,12 +101,13 @@ test('a dismissed item stays dismissed when a source returns it', async ({
 });
 
 test('dismissing many leaves an added item on the blog', async ({
+  networks,
   social,
   newsroom,
   itemPath,
 }) => {
   await newsroom.owner.post(`${itemPath}/add`);
-  await social.pasteLink('https://news.example/1');
+  await social.pasteLink(networks.getArticleUrl('1'));
   const ids = (await social.listItems()).map(item => item.id);
   await newsroom.owner.post(`${social.path}/social-items/bulk`, {
     action: 'dismiss',
@@ -119,12 +120,13 @@ test('dismissing many leaves an added item on the blog', async ({
 });
 
 test('the stream pages newest first across states and networks, and filters by both', async ({
+  networks,
   social,
   newsroom,
   itemPath,
 }) => {
   await newsroom.owner.post(`${itemPath}/dismiss`);
-  await social.pasteLink('https://news.example/1');
+  await social.pasteLink(networks.getArticleUrl('1'));
   const { body: firstPage } = await newsroom.owner.get(
     `${social.path}/social-items?limit=1`,
   );
@@ -136,11 +138,12 @@ test('the stream pages newest first across states and networks, and filters by b
 });
 
 test('the stream’s changes reach editors, but not moderators or readers', async ({
+  networks,
   social,
   newsroom,
   server,
 }) => {
-  await social.pasteLink('https://news.example/secret');
+  await social.pasteLink(networks.getArticleUrl('secret'));
   const moderator = await newsroom.addMember('moderator');
   const changesPath = `${social.path}/changes?since=0`;
   const publicChanges = await fetch(
@@ -197,7 +200,7 @@ test('an image URL that returns SVG is not served', async ({
   expect((await fetch(item.mediaUrl)).status).toBe(404);
 });
 
-test.for(['twitter', 'facebook', 'instagram', 'youtube'] as const)(
+test.for(['twitter', 'facebook', 'youtube'] as const)(
   'a post deleted on %s comes down from the blog',
   async (network, { social, newsroom, networks, server }) => {
     await connectNetwork(newsroom, network);

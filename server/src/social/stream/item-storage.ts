@@ -6,7 +6,11 @@ import type {
 } from '@pressrow/contract/social.type';
 import { cleanText } from '@pressrow/contract/text';
 import type { EventTransaction } from '../../live/live.type';
-import type { FetchedItem, ItemLink } from '../networks/network.type';
+import type {
+  FetchedItem,
+  ItemLink,
+  ShortLink,
+} from '../networks/network.type';
 import { truncateText } from '../text-truncation';
 import type { ItemRow } from './item.projection';
 
@@ -15,7 +19,13 @@ export interface SanitizedItem
     ItemLink,
     Pick<
       ItemRow,
-      'author' | 'authorHandle' | 'avatarUrl' | 'text' | 'mediaUrl' | 'mediaAlt'
+      | 'author'
+      | 'authorHandle'
+      | 'avatarUrl'
+      | 'text'
+      | 'shortLinks'
+      | 'mediaUrl'
+      | 'mediaAlt'
     > {
   postedAt: string | null;
   holdReason: HoldReason | null;
@@ -28,6 +38,7 @@ interface NewItem extends SanitizedItem {
 }
 
 const ID_PATTERN = /^[\w:-]{1,200}$/;
+const MAX_URL_LENGTH = 4000;
 const MAX_DATE_MS = Date.UTC(9999, 0);
 
 function sanitizeText(value: unknown, maxLength: number): string {
@@ -38,10 +49,21 @@ function sanitizeText(value: unknown, maxLength: number): string {
 
 function sanitizeUrl(value: unknown): string | null {
   return typeof value === 'string' &&
-    /^https?:\/\/.{1,4000}$/i.test(value) &&
+    value.length <= MAX_URL_LENGTH &&
+    /^https?:\/\/.+$/i.test(value) &&
     URL.canParse(value)
     ? new URL(value).href
     : null;
+}
+
+function sanitizeShortLinks(links: ShortLink[] = []): ShortLink[] {
+  return links
+    .map(link => ({
+      expandedUrl: sanitizeText(link.expandedUrl, MAX_URL_LENGTH),
+      displayUrl: sanitizeText(link.displayUrl, MAX_URL_LENGTH),
+      shortUrl: sanitizeUrl(link.shortUrl) ?? '',
+    }))
+    .filter(link => link.expandedUrl && link.displayUrl && link.shortUrl);
 }
 
 function isValidId(value: unknown): value is string {
@@ -65,6 +87,7 @@ export function sanitizeItem(item: FetchedItem): SanitizedItem {
     authorHandle: sanitizeText(item.authorHandle, TEXT_LIMITS.name) || null,
     avatarUrl: sanitizeUrl(item.avatarUrl),
     text,
+    shortLinks: sanitizeShortLinks(item.shortLinks),
     mediaUrl: sanitizeUrl(item.mediaUrl),
     mediaAlt: sanitizeText(item.mediaAlt, TEXT_LIMITS.alt),
     postedAt:
@@ -95,14 +118,16 @@ export async function insertItems(
   const firstStamp = reserveStamps(items.length);
   const rows = await db.queryRows<{ id: string }>(
     `INSERT INTO social_items (event_id, first_seen_at, position, stamp, network, external_id, lookup_id, permalink, author,
-       author_handle, avatar_url, text, media_url, media_alt, posted_at, hold_reason, state, source_keys, is_auto_eligible)
+       author_handle, avatar_url, text, short_links, media_url, media_alt, posted_at, hold_reason, state, source_keys,
+       is_auto_eligible)
      SELECT $1, $2, stamp, * FROM json_to_recordset($3) AS item (stamp bigint, network text, "externalId" text,
-       "lookupId" text, permalink text, author text, "authorHandle" text, "avatarUrl" text, text text, "mediaUrl" text,
-       "mediaAlt" text, "postedAt" timestamptz, "holdReason" text, state text, "sourceKeys" text[], "isAutoEligible" boolean)
+       "lookupId" text, permalink text, author text, "authorHandle" text, "avatarUrl" text, text text, "shortLinks" jsonb,
+       "mediaUrl" text, "mediaAlt" text, "postedAt" timestamptz, "holdReason" text, state text, "sourceKeys" text[],
+       "isAutoEligible" boolean)
      ON CONFLICT (event_id, network, external_id) DO UPDATE
-       SET (stamp, lookup_id, author, author_handle, avatar_url, text, media_url, media_alt, posted_at) =
+       SET (stamp, lookup_id, author, author_handle, avatar_url, text, short_links, media_url, media_alt, posted_at) =
          (excluded.stamp, excluded.lookup_id, excluded.author, excluded.author_handle, excluded.avatar_url, excluded.text,
-          excluded.media_url, excluded.media_alt, excluded.posted_at)
+          excluded.short_links, excluded.media_url, excluded.media_alt, excluded.posted_at)
        WHERE social_items.text = '' AND social_items.posted_at IS NULL AND social_items.post_id IS NULL AND NOT social_items.is_removed
      RETURNING id`,
     [

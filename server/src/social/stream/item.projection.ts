@@ -1,11 +1,20 @@
-import { findLinks } from '@pressrow/contract/find-links';
-import type { SocialCard, SocialItem } from '@pressrow/contract/social.type';
+import type {
+  SocialCard,
+  SocialItem,
+  SocialNetwork,
+} from '@pressrow/contract/social.type';
 import type { AppContext } from '../../context.type';
 import { signText } from '../../platform/crypto';
 import { buildEmbedUrl } from '../networks/embed-url';
+import type { ShortLink } from '../networks/network.type';
+import { buildCardTextRuns } from './card-text';
 
 /** `avatarUrl` and `mediaUrl` are the source's own URLs, which clients never receive. */
-export interface ItemRow extends Omit<SocialItem, 'links' | 'embedUrl'> {
+export interface ItemRow extends Omit<
+  SocialItem,
+  'authorUrl' | 'textRuns' | 'embedUrl' | 'isEdited'
+> {
+  shortLinks: ShortLink[];
   lookupId: string | null;
   sourceKeys: string[];
   isAutoEligible: boolean;
@@ -13,10 +22,22 @@ export interface ItemRow extends Omit<SocialItem, 'links' | 'embedUrl'> {
 }
 
 export const ITEM_COLUMNS = `id, event_id AS "eventId", network, external_id AS "externalId", lookup_id AS "lookupId",
-  source_keys AS "sourceKeys", author, author_handle AS "authorHandle", avatar_url AS "avatarUrl", text,
+  source_keys AS "sourceKeys", author, author_handle AS "authorHandle", avatar_url AS "avatarUrl", text, short_links AS "shortLinks",
   media_url AS "mediaUrl", media_alt AS "mediaAlt", permalink, format_iso(coalesce(posted_at, first_seen_at)) AS "postedAt",
   posted_at IS NOT NULL AS "isDateKnown", state, post_id AS "postId", hold_reason AS "holdReason",
   is_auto_eligible AS "isAutoEligible", is_queued AS "isQueued", is_removed AS "isRemoved", stamp, position`;
+
+const PROFILE_URL_PREFIXES: Partial<Record<SocialNetwork, string>> = {
+  twitter: 'https://x.com/',
+  instagram: 'https://www.instagram.com/',
+};
+
+function buildAuthorUrl({ network, authorHandle }: ItemRow): string | null {
+  const urlPrefix = PROFILE_URL_PREFIXES[network];
+  return urlPrefix && authorHandle
+    ? urlPrefix + encodeURIComponent(authorHandle)
+    : null;
+}
 
 /** Fields are listed one by one, so that a new column is private by default. */
 export function toSocialCard(
@@ -29,15 +50,21 @@ export function toSocialCard(
     externalId: row.externalId,
     author: row.author,
     authorHandle: row.authorHandle,
+    authorUrl: buildAuthorUrl(row),
     avatarUrl: row.avatarUrl && `${imageBaseUrl}/avatar.jpg`,
     text: row.text,
-    links: findLinks(row.text),
+    textRuns: buildCardTextRuns(row),
     mediaUrl: row.mediaUrl && `${imageBaseUrl}/media.jpg`,
     mediaAlt: row.mediaAlt,
     permalink: row.permalink,
     embedUrl: buildEmbedUrl(social.endpoints, row),
     postedAt: row.postedAt,
     isDateKnown: row.isDateKnown,
+    // Each edit on X has a new id, and `externalId` is the first.
+    isEdited:
+      row.network === 'twitter' &&
+      row.lookupId !== null &&
+      row.lookupId !== row.externalId,
   };
 }
 

@@ -5,9 +5,9 @@ import { runEventTransaction } from '../../live/event-transaction';
 import type { Queryable } from '../../platform/database';
 import { runWithOptionalAccount } from '../connections/account-access';
 import { isNetworkError } from '../networks/network-error';
-import { sendRequest } from '../networks/network-request';
 import type { FetchedItem, ItemLink } from '../networks/network.type';
 import { lookUpRedditLink } from '../networks/reddit-lookup';
+import { lookUpWebPage } from '../networks/web-page-lookup';
 import { insertItems, sanitizeItem } from './item-storage';
 import { toSocialItem, type ItemRow } from './item.projection';
 import {
@@ -17,24 +17,11 @@ import {
   updateItemState,
 } from './item.queries';
 import { parsePastedLink } from './link-parser';
+import { expandShortLink } from './short-link';
 
 const ITEM_BY_LINK_SQL = buildItemQuery(
   'event_id = $1 AND network = $2 AND external_id = $3',
 );
-
-/** Returns `link` unchanged unless it is a t.co link that redirects. */
-async function expandShortLink(
-  { social }: AppContext,
-  link: ItemLink,
-): Promise<ItemLink> {
-  const { hostname, pathname } = new URL(link.permalink);
-  if (hostname !== 't.co') return link;
-  const response = await sendRequest(
-    social.endpoints.twitterShortLink + pathname,
-  ).catch(() => null);
-  const location = response?.headers.get('Location');
-  return location ? parsePastedLink(location) : link;
-}
 
 async function lookUpLink(
   context: AppContext,
@@ -42,7 +29,9 @@ async function lookUpLink(
   link: ItemLink,
 ): Promise<FetchedItem> {
   const { network } = link;
-  if (network === 'news' || link.externalId.startsWith('share:')) return link;
+  if (link.externalId.startsWith('share:')) return link;
+  if (network === 'news')
+    return lookUpWebPage(context.social.fetchGuarded, link);
   if (network === 'reddit')
     return lookUpRedditLink(context.social.endpoints, link);
   const lookUp = context.social.adapters[network].lookUpLink;
@@ -71,7 +60,10 @@ export async function importPastedLink(
   { orgId, eventId }: EventActor,
   pastedText: string,
 ): Promise<{ item: SocialItem; isRepeat: boolean }> {
-  const link = await expandShortLink(context, parsePastedLink(pastedText));
+  const link = await expandShortLink(
+    context.social.endpoints,
+    parsePastedLink(pastedText),
+  );
   const existingItem = await findItemByLink(context.db, eventId, link);
   const isRepeat = existingItem !== undefined;
   const fetchedItem = existingItem?.text

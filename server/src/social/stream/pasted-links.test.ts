@@ -91,3 +91,98 @@ test('a t.co link is expanded to its post', async ({ social, networks }) => {
   const { body } = await social.pasteLink(`https://t.co/${TWEET.id}`);
   expect(body).toMatchObject({ network: 'twitter', externalId: TWEET.id });
 });
+
+test.for([
+  [
+    'https://www.facebook.com/share/p/4711/',
+    'https://www.facebook.com/page/posts/4711',
+  ],
+  ['https://fb.watch/4711/', 'https://www.facebook.com/watch/?v=4711'],
+  [
+    'https://www.instagram.com/share/p/4711',
+    'https://www.instagram.com/p/4711/',
+  ],
+  [
+    'https://www.reddit.com/r/town/s/4711',
+    'https://www.reddit.com/comments/4711/',
+  ],
+])(
+  'the share link %s is expanded to its post',
+  async ([shareUrl, permalink], { social }) => {
+    expect((await social.pasteLink(shareUrl)).body).toMatchObject({
+      externalId: '4711',
+      permalink,
+    });
+  },
+);
+
+test('a share link that redirects to a login page is expanded to the post in `next`', async ({
+  social,
+  networks,
+}) => {
+  const permalink = 'https://www.facebook.com/townfc/posts/4711';
+  networks.overrideResponses(/share/, 302, '', {
+    Location: `/login/?next=${encodeURIComponent(permalink)}`,
+  });
+  const { body } = await social.pasteLink(
+    'https://www.facebook.com/share/p/aB3/',
+  );
+  expect(body.permalink).toBe(permalink);
+});
+
+test.for(['/login/', '/login/?next=/share/p/aB3/', 'https://consent.example/'])(
+  'a share link that redirects to %s stays a link card',
+  async (location, { social, networks }) => {
+    const shareUrl = 'https://www.facebook.com/share/p/aB3/';
+    networks.overrideResponses(/share/, 302, '', { Location: location });
+    expect((await social.pasteLink(shareUrl)).body).toMatchObject({
+      permalink: shareUrl,
+      embedUrl: null,
+    });
+  },
+);
+
+test('a web page gets its Open Graph site name, title, summary and image', async ({
+  social,
+  networks,
+}) => {
+  networks.overrideResponses(
+    /articles/,
+    200,
+    `<title>Recount | Wire</title>
+     <meta property="og:site_name" content="Wire"><meta property="og:title" content="Q&amp;A: the recount">
+     <meta property="og:description" content="What happens next"><meta property="og:image" content="/images/1.jpg">`,
+  );
+  const { body: item } = await social.pasteLink(networks.getArticleUrl('1'));
+  expect(item).toMatchObject({
+    author: 'Wire',
+    text: 'Q&A: the recount\n\nWhat happens next',
+  });
+  expect((await fetch(item.mediaUrl)).status).toBe(200);
+});
+
+test('a web page without Open Graph tags gets its title, in its own encoding', async ({
+  social,
+  networks,
+}) => {
+  networks.overrideResponses(
+    /articles/,
+    200,
+    Buffer.from(
+      '<meta charset="iso-8859-1"><title>\n  Café closes\n</title>',
+      'latin1',
+    ),
+    { 'Content-Type': 'application/xhtml+xml' },
+  );
+  const { body: item } = await social.pasteLink(networks.getArticleUrl('1'));
+  expect(item.text).toBe('Café closes');
+});
+
+test('the title of an error page is not used', async ({ social, networks }) => {
+  networks.overrideResponses(/articles/, 403, '<title>Access denied</title>');
+  const { body: item } = await social.pasteLink(networks.getArticleUrl('1'));
+  expect(item).toMatchObject({
+    text: '',
+    permalink: networks.getArticleUrl('1'),
+  });
+});
