@@ -7,7 +7,11 @@ import { CROSS_POST_NETWORKS } from '@pressrow/contract/post.type';
 import { NETWORK_NAMES, type SocialItem } from '@pressrow/contract/social.type';
 import { MINUTE, SECOND } from '@pressrow/contract/time';
 import type { StandInPost } from '../networks/post-store';
-import { generateFanPost, SAMPLE_POSTS } from '../networks/sample-posts';
+import {
+  generateClubPost,
+  generateFanPost,
+  SAMPLE_POSTS,
+} from '../networks/sample-posts';
 import { STAND_IN_CREDENTIALS } from '../networks/stand-in-endpoints';
 import {
   authorizeOwnAccount,
@@ -116,12 +120,14 @@ export const socialFeature: DevFeature = {
   seed: seedSocial,
   controls: [
     {
-      label: 'Fans post about the match',
+      label: 'Fans and the club post about the match',
       startsOn: true,
       async run(_newsroom, signal) {
-        while (!signal.aborted) {
+        for (let postCount = 1; !signal.aborted; postCount++) {
           await setTimeout(FAN_POST_INTERVAL_MS, undefined, { signal });
-          networks.addPost(generateFanPost());
+          networks.addPost(
+            postCount % 3 === 0 ? generateClubPost() : generateFanPost(),
+          );
         }
       },
     },

@@ -110,6 +110,13 @@ const REMARKS = [
   'is the calmest person in a ground of 24,000.',
 ];
 
+const CLUB_UPDATES = [
+  'wins it back in midfield, and we go again.',
+  'curls one just wide of the far post.',
+  'throws a body on the line. What a block.',
+  'gets the Ferry End on its feet.',
+];
+
 function pickRandom(values: string[]): string {
   return values[randomInt(values.length)] ?? '';
 }
@@ -122,5 +129,14 @@ export function generateFanPost(): NewStandInPost {
     name,
     text: `${pickRandom(SUBJECTS)} ${pickRandom(REMARKS)} #HARvNOR`,
     photoCount: randomInt(5) === 0 ? 1 : 0,
+  };
+}
+
+export function generateClubPost(): NewStandInPost {
+  return {
+    ...CLUB,
+    network: randomInt(4) === 0 ? 'facebook' : 'twitter',
+    text: `${pickRandom(SUBJECTS)} ${pickRandom(CLUB_UPDATES)} #HARvNOR`,
+    photoCount: randomInt(3) === 0 ? 1 : 0,
   };
 }
