@@ -8,7 +8,7 @@ import type { IconName } from '@/src/types/ui.type';
 import { i18n } from './i18n';
 
 export const NETWORK_ICONS: Record<SocialNetwork, IconName> = {
-  twitter: 'twitter',
+  twitter: 'x-logo',
   facebook: 'facebook',
   instagram: 'instagram',
   youtube: 'youtube-play',
@@ -30,4 +30,12 @@ export function getCardTitle({
   return network === 'news'
     ? getUrlHost(permalink) || getNetworkName(network)
     : i18n.t('social.card.postOn', { network: getNetworkName(network) });
+}
+
+/** Returns the name by which the author is muted, or '' if the network does not name them. */
+export function getAuthorMuteName({
+  author,
+  authorHandle,
+}: SocialCard): string {
+  return authorHandle ? `@${authorHandle}` : author;
 }

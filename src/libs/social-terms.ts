@@ -19,3 +19,8 @@ export function splitSources(text: string): string[] {
     .flatMap(source => (source.includes('/') ? source : source.split(/[,;]/)))
     .filter(Boolean);
 }
+
+/** Formats a source key as an editor types it: a bare @name or #tag means X. */
+export function formatSource(sourceKey: string): string {
+  return sourceKey.replace(/^twitter:(?=[@#])/, '');
+}

@@ -52,3 +52,8 @@ export function formatDay(at: MomentInput): string {
 export function formatDayAndTime(at: MomentInput): string {
   return `${formatDay(at)}, ${formatTime(at)}`;
 }
+
+/** "14:05 GMT" for a time today, and otherwise its day. */
+export function formatTimeOrDay(at: MomentInput): string {
+  return moment().isSame(at, 'day') ? formatTime(at) : formatDay(at);
+}

@@ -24,6 +24,7 @@ export interface SocialService {
   fetchStatus(): Promise<SocialStatus>;
   updateSettings(changes: Partial<SocialSettings>): Promise<SocialStatus>;
   muteAuthor(name: string): Promise<SocialStatus>;
+  unmuteAuthor(name: string): Promise<SocialStatus>;
   stopAutoPost(): Promise<SocialStatus>;
   saveRule(
     ruleId: string | undefined,
@@ -78,6 +79,12 @@ export function createSocialService(
     async muteAuthor(name) {
       const { mutedAuthors } = await service.fetchStatus();
       return service.updateSettings({ mutedAuthors: [...mutedAuthors, name] });
+    },
+    async unmuteAuthor(name) {
+      const { mutedAuthors } = await service.fetchStatus();
+      return service.updateSettings({
+        mutedAuthors: mutedAuthors.filter(mutedName => mutedName !== name),
+      });
     },
     stopAutoPost: () => api.post(`${eventPath}/social/stop-auto-post`),
     saveRule: (ruleId, rule) =>

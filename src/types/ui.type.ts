@@ -1,6 +1,6 @@
 import type { FontAwesomeIconName } from '@react-native-vector-icons/fontawesome/static';
 
-export type IconName = FontAwesomeIconName;
+export type IconName = FontAwesomeIconName | 'x-logo';
 
 export interface Action {
   label: string;

@@ -52,6 +52,39 @@ test('an editor follows a hashtag, then adds, dismisses and undoes', async ({
   await expect(app.getByRole('article')).toHaveCount(3);
 });
 
+test('a source without a connection leads an owner to Connections', async ({
+  server,
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await createSocialClient(server, newsroom, event).createRule({
+    sources: ['@townfc'],
+  });
+  await app.getByRole('tab', { name: 'Social' }).click();
+  await clickButton(app, 'See why');
+  await clickSheetButton(app, 'Open Connections');
+  await expect(getButton(app, 'Connect X (Twitter)')).toBeVisible();
+});
+
+test('undoing a mute restores the author and their items', async ({
+  server,
+  newsroom,
+  networks,
+  liveConsole: { app, event },
+}) => {
+  const social = createSocialClient(server, newsroom, event);
+  networks.addPost({ network: 'news', handle: 'gossip', text: 'Rumour' });
+  await social.createRule({ sources: [networks.getFeedUrl('gossip')] });
+  await app.getByRole('tab', { name: 'Social' }).click();
+  await clickButton(getPost(app, 'Rumour'), 'More actions');
+  await clickSheetButton(app, 'Mute gossip');
+  await expect(getPost(app, 'Rumour')).toBeHidden();
+
+  await clickButton(app, 'Undo');
+  await expect(getButton(getPost(app, 'Rumour'), 'Add')).toBeVisible();
+  expect((await social.getStatus()).mutedAuthors).toEqual([]);
+});
+
 test('rows do not move when items arrive or a colleague dismisses one', async ({
   server,
   newsroom,
@@ -94,9 +127,7 @@ test('auto-post is reviewed first, labels its posts, and can be skipped and stop
   await social.createRule({ sources: [networks.getFeedUrl('wire')] });
   await app.getByRole('tab', { name: 'Social' }).click();
   await clickButton(app, 'Rules');
-  await clickButton(app, 'Edit rule');
   await app.getByRole('switch', { name: 'Auto-post' }).click();
-  await clickButton(app, 'Review matches');
   await expect(app.getByRole('dialog').last()).toContainText('Earlier story');
   await clickSheetButton(app, 'Save with auto-post on');
   await clickSheetButton(app, 'Close');
@@ -166,4 +197,35 @@ test('a reader’s card shows text as text, and contacts the network only after 
 
   await clickButton(reader, 'Load from X');
   await expect(reader.frameLocator('iframe').getByText(text)).toBeVisible();
+});
+
+test('a reader’s card of a post on X links its author, its entities and the post', async ({
+  server,
+  newsroom,
+  networks,
+  openReader,
+}) => {
+  await connectNetwork(newsroom, 'twitter');
+  const event = await newsroom.createLiveEvent();
+  const { id } = networks.addPost({ ...FAN, text: 'Go @townfc #derby' });
+  const permalink = `https://x.com/ferryfran/status/${id}`;
+  const { body: item } = await createSocialClient(
+    server,
+    newsroom,
+    event,
+  ).pasteLink(permalink);
+  await newsroom.owner.post(`/social-items/${item.id}/add`);
+
+  const card = (await openReader(event)).getByRole('figure');
+  for (const [name, url] of Object.entries({
+    'Fran @ferryfran': 'https://x.com/ferryfran',
+    '@townfc': 'https://x.com/townfc',
+    '#derby': 'https://x.com/search?q=%23derby',
+    X: permalink,
+    'View on X': permalink,
+  }))
+    await expect(card.getByRole('link', { name, exact: true })).toHaveAttribute(
+      'href',
+      url,
+    );
 });

@@ -1,8 +1,4 @@
-import {
-  SOCIAL_LIMITS,
-  type SocialItem,
-  type SocialItemFilter,
-} from '@pressrow/contract/social.type';
+import { SOCIAL_LIMITS, type SocialItem } from '@pressrow/contract/social.type';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,42 +6,25 @@ import { View } from 'react-native';
 import { MenuSheet } from '@/src/components/ui/menu-sheet';
 import { NewPill } from '@/src/components/ui/new-pill';
 import { PagedList } from '@/src/components/ui/paged-list';
-import { EmptyState } from '@/src/components/ui/states';
-import { getCardTitle } from '@/src/libs/social-networks';
+import { getAuthorMuteName, getCardTitle } from '@/src/libs/social-networks';
 import { showFailure } from '@/src/libs/toast';
 import type { IconAction } from '@/src/types/ui.type';
 import { AddItemSheet } from './add-item-sheet.component';
+import { EmptyStream, type EmptyStreamProps } from './empty-stream.component';
 import { ItemRow } from './item-row.component';
 import { useItemActions } from './useItemActions';
 import { useItemStream } from './useItemStream';
 
-interface ItemListProps {
-  /** Give the list a new `key` when this changes. */
-  filter: SocialItemFilter;
-  hasRules: boolean;
-  onOpenRules(): void;
-}
-
-const EMPTY_ICONS = {
-  noRules: 'hashtag',
-  new: 'check',
-  added: 'plus',
-  dismissed: 'times',
-} as const;
-
-export const ItemList = memo(function ItemList({
-  filter,
-  hasRules,
-  onOpenRules,
-}: ItemListProps): ReactNode {
+/** Give the list a new `key` when `filter` changes. */
+export const ItemList = memo(function ItemList(
+  props: EmptyStreamProps,
+): ReactNode {
   const { t } = useTranslation();
-  const stream = useItemStream(filter);
+  const stream = useItemStream(props.filter);
   const actions = useItemActions(stream);
   const listRef = useRef<FlashListRef<SocialItem>>(null);
   const [menuItem, setMenuItem] = useState<SocialItem | null>(null);
   const [itemToAdd, setItemToAdd] = useState<SocialItem | null>(null);
-  const { state = 'new' } = filter;
-  const emptyVariant = state === 'new' && !hasRules ? 'noRules' : state;
 
   async function showNewItems(): Promise<void> {
     await stream.reload();
@@ -53,7 +32,7 @@ export const ItemList = memo(function ItemList({
   }
 
   function listMenuActions(item: SocialItem): (IconAction | false)[] {
-    const name = item.authorHandle ? `@${item.authorHandle}` : item.author;
+    const name = getAuthorMuteName(item);
     const itemIds = (stream.items ?? [])
       .filter(other => other.state === 'new' && other.position <= item.position)
       .slice(0, SOCIAL_LIMITS.bulkItems)
@@ -89,21 +68,7 @@ export const ItemList = memo(function ItemList({
         renderItem={({ item }) => (
           <ItemRow item={item} actions={actions} onOpenMenu={setMenuItem} />
         )}
-        empty={
-          <EmptyState
-            icon={EMPTY_ICONS[emptyVariant]}
-            title={t(`social.empty.${emptyVariant}`)}
-            hint={t(`social.empty.${emptyVariant}Hint`)}
-            action={
-              emptyVariant === 'noRules'
-                ? {
-                    label: t('social.empty.chooseSources'),
-                    onPress: onOpenRules,
-                  }
-                : undefined
-            }
-          />
-        }
+        empty={<EmptyStream {...props} />}
       />
       <NewPill count={stream.newCount} onPress={showNewItems} />
       {menuItem && (

@@ -85,43 +85,40 @@ export function ItemRow({
           isSensitive={item.holdReason === 'sensitive'}
         />
         {/* The badge shares the buttons' line, so that a change of state keeps the row's height. */}
-        <View className="-mr-2.5 flex-row items-center">
-          <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
-            {item.state === 'new' ? (
-              <>
-                <Button
-                  variant="soft"
-                  size="small"
-                  disabled={isBusy}
-                  {...add}
-                />
-                <Button
-                  variant="outline"
-                  size="small"
-                  disabled={isBusy}
-                  {...dismiss}
-                />
-              </>
-            ) : (
-              <Button
-                variant="outline"
-                size="small"
-                label={t(
-                  item.state === 'added'
-                    ? 'social.item.remove'
-                    : 'social.item.restore',
-                )}
-                disabled={isBusy}
-                onPress={() => runAction(actions.restoreItem(item))}
+        <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
+          <View className="grow flex-row items-center">
+            {item.state === 'new' && (
+              <IconButton
+                icon="ellipsis-h"
+                label={t('social.item.actions')}
+                className="-ml-3.5"
+                onPress={() => onOpenMenu(item)}
               />
             )}
             {isBusy ? <Spinner /> : <ItemBadge item={item} />}
           </View>
-          {item.state === 'new' && (
-            <IconButton
-              icon="ellipsis-v"
-              label={t('social.item.actions')}
-              onPress={() => onOpenMenu(item)}
+          {item.state === 'new' ? (
+            <View className="flex-row gap-1.5">
+              <Button
+                variant="outline"
+                size="small"
+                className="px-3"
+                disabled={isBusy}
+                {...dismiss}
+              />
+              <Button size="small" disabled={isBusy} {...add} />
+            </View>
+          ) : (
+            <Button
+              variant="outline"
+              size="small"
+              label={t(
+                item.state === 'added'
+                  ? 'social.item.remove'
+                  : 'social.item.restore',
+              )}
+              disabled={isBusy}
+              onPress={() => runAction(actions.restoreItem(item))}
             />
           )}
         </View>

@@ -8,6 +8,7 @@ import { VERBATIM } from '@/src/components/ui/input';
 import { ScrollBody } from '@/src/components/ui/screen';
 import { SwitchRow } from '@/src/components/ui/switch-row';
 import { failureText } from '@/src/libs/i18n';
+import { formatSource } from '@/src/libs/social-terms';
 import {
   ruleFormSchema,
   toRuleInput,
@@ -51,7 +52,7 @@ export function RuleEditor({
     schema: ruleFormSchema,
     defaultValues: {
       keywords: rule?.keywords.join(', ') ?? '',
-      sources: rule?.sources.join('\n') ?? '',
+      sources: rule?.sources.map(formatSource).join('\n') ?? '',
       sourcesOnly: rule?.sourcesOnly ?? false,
       autoPost: rule?.autoPost ?? false,
     },

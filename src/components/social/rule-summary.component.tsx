@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/src/components/ui/avatar';
 import { Badge } from '@/src/components/ui/badge';
 import { IconButton } from '@/src/components/ui/button';
+import { SwitchRow } from '@/src/components/ui/switch-row';
 import { Text } from '@/src/components/ui/text';
 import { getNetworkName, NETWORK_ICONS } from '@/src/libs/social-networks';
 import { formatDayAndTime } from '@/src/libs/time';
@@ -51,32 +52,21 @@ function SourceRow({
 export function RuleSummary({
   rule,
   onEdit,
+  onAutoPostChange,
 }: {
   rule: SocialRule;
   onEdit(): void;
+  onAutoPostChange(autoPost: boolean): void;
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-3 border-b border-line pb-5">
-      <View className="-mr-2 flex-row items-start">
-        <View className="flex-1 gap-1">
-          <Text variant="title">
+    <View className="gap-3 border-b border-line pb-3">
+      <View className="-mr-2 flex-row items-center">
+        <View className="flex-1 items-start gap-1">
+          <Text variant="title" className="max-w-full">
             {rule.keywords.join(', ') || t('social.rules.everything')}
           </Text>
-          <View className="flex-row flex-wrap gap-1.5">
-            {rule.autoPost ? (
-              <Badge
-                tone="warning"
-                icon="bolt"
-                label={t('social.rules.autoPostOn')}
-              />
-            ) : (
-              <Badge label={t('social.rules.autoPostOff')} />
-            )}
-            {rule.sourcesOnly && (
-              <Badge label={t('social.rules.sourcesOnly')} />
-            )}
-          </View>
+          {rule.sourcesOnly && <Badge label={t('social.rules.sourcesOnly')} />}
         </View>
         <IconButton
           variant="ghost"
@@ -88,6 +78,11 @@ export function RuleSummary({
       {rule.sourceStatuses.map(source => (
         <SourceRow key={source.key} source={source} />
       ))}
+      <SwitchRow
+        label={t('social.rules.autoPost')}
+        value={rule.autoPost}
+        onChange={onAutoPostChange}
+      />
     </View>
   );
 }

@@ -1,17 +1,18 @@
-import type { SocialRule, SocialStatus } from '@pressrow/contract/social.type';
+import type { SocialStatus } from '@pressrow/contract/social.type';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/src/components/ui/button';
 import { ConfirmSheet } from '@/src/components/ui/confirm-sheet';
 import { confirmDiscard } from '@/src/components/ui/leave-guard';
-import { ProgressBar } from '@/src/components/ui/progress-bar';
-import { ScrollBody } from '@/src/components/ui/screen';
 import { SheetFrame } from '@/src/components/ui/sheet-frame';
 import { PendingState } from '@/src/components/ui/states';
+import type { Navigation } from '@/src/types/route.type';
+import { AutoPostReview } from './auto-post-review.component';
 import { RuleEditor } from './rule-editor.component';
-import { RuleSummary } from './rule-summary.component';
+import { RuleList, type RulesView } from './rule-list.component';
 import { SocialSettingsForm } from './social-settings-form.component';
+import { useSocialService } from './useSocialService';
 
 interface RulesSheetProps {
   status: SocialStatus | null;
@@ -24,6 +25,7 @@ const VIEW_TITLES = {
   list: 'social.rules.title',
   new: 'social.rules.new',
   edit: 'social.rules.edit',
+  review: 'social.rules.autoPost',
   settings: 'social.settings.title',
 } as const;
 
@@ -35,12 +37,14 @@ export function RulesSheet({
   onClosed,
 }: RulesSheetProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
+  const service = useSocialService();
   const [isOpen, setIsOpen] = useState(true);
+  const [opensConnections, setOpensConnections] = useState(false);
   const [isDirty, setIsDirty] = useState(false);
-  const [view, setView] = useState<{
-    name: keyof typeof VIEW_TITLES;
-    rule?: SocialRule;
-  }>({ name: status?.rules.length === 0 ? 'new' : 'list' });
+  const [view, setView] = useState<RulesView>({
+    name: status?.rules.length === 0 ? 'new' : 'list',
+  });
 
   function showList(): void {
     setIsDirty(false);
@@ -53,49 +57,50 @@ export function RulesSheet({
     else showList();
   }
 
+  function closeAndOpenConnections(): void {
+    setOpensConnections(true);
+    setIsOpen(false);
+  }
+
+  function handleClosed(): void {
+    onClosed();
+    if (opensConnections) navigation.navigate('Connections');
+  }
+
   function renderView(loadedStatus: SocialStatus): ReactNode {
-    const { rules, readCount, readBudget } = loadedStatus;
     const formProps = {
       onDirtyChange: setIsDirty,
       onSaved: () => reload().then(showList),
     };
-    if (view.name === 'settings')
-      return <SocialSettingsForm settings={loadedStatus} {...formProps} />;
-    if (view.name !== 'list')
-      return <RuleEditor rule={view.rule} {...formProps} />;
-    return (
-      <ScrollBody
-        footer={
-          <Button
-            icon="plus"
-            label={t('social.rules.new')}
-            onPress={() => setView({ name: 'new' })}
+    switch (view.name) {
+      case 'list':
+        return (
+          <RuleList
+            status={loadedStatus}
+            reload={reload}
+            onOpenView={setView}
+            onOpenConnections={closeAndOpenConnections}
           />
-        }
-      >
-        {rules.map(rule => (
-          <RuleSummary
-            key={rule.id}
-            rule={rule}
-            onEdit={() => setView({ name: 'edit', rule })}
+        );
+      case 'new':
+        return <RuleEditor {...formProps} />;
+      case 'edit':
+        return <RuleEditor rule={view.rule} {...formProps} />;
+      case 'review':
+        return (
+          <AutoPostReview
+            preview={view.preview}
+            onConfirm={() =>
+              service
+                .saveRule(view.rule.id, { autoPost: true })
+                .then(formProps.onSaved)
+            }
+            onBack={showList}
           />
-        ))}
-        <ProgressBar
-          label={t('social.settings.budgetUsed', { readCount, readBudget })}
-          percent={
-            readCount >= readBudget
-              ? 100
-              : Math.round((100 * readCount) / readBudget)
-          }
-        />
-        <Button
-          variant="outline"
-          size="small"
-          label={t('social.settings.title')}
-          onPress={() => setView({ name: 'settings' })}
-        />
-      </ScrollBody>
-    );
+        );
+      case 'settings':
+        return <SocialSettingsForm settings={loadedStatus} {...formProps} />;
+    }
   }
 
   return (
@@ -103,7 +108,7 @@ export function RulesSheet({
       isOpen={isOpen}
       title={t(VIEW_TITLES[view.name])}
       onClose={closeView}
-      onClosed={onClosed}
+      onClosed={handleClosed}
     >
       {status ? (
         renderView(status)

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { Avatar } from '@/src/components/ui/avatar';
-import { IconButton } from '@/src/components/ui/button';
 import { CollapsibleText } from '@/src/components/ui/collapsible-text';
 import { Icon } from '@/src/components/ui/icon';
+import { LinkedText } from '@/src/components/ui/linked-text';
 import { Pressable } from '@/src/components/ui/pressable';
 import { Text } from '@/src/components/ui/text';
 import {
@@ -13,12 +13,65 @@ import {
   getNetworkName,
   NETWORK_ICONS,
 } from '@/src/libs/social-networks';
-import { formatDayAndTime } from '@/src/libs/time';
+import { formatTimeOrDay } from '@/src/libs/time';
 import { showFailure } from '@/src/libs/toast';
 import { useDevice } from '@/src/providers/device.provider';
 import { EmbedModal } from './embed-modal.component';
 
 const SENSITIVE_BLUR_RADIUS = 30;
+/** Covers a standard post on X with its links expanded. */
+const MAX_UNCOLLAPSED_LENGTH = 600;
+
+function CardText({
+  card: { network, text, textRuns, permalink },
+}: {
+  card: SocialCard;
+}): ReactNode {
+  return network === 'twitter' && text.length <= MAX_UNCOLLAPSED_LENGTH ? (
+    <LinkedText text={text} runs={textRuns} />
+  ) : (
+    <CollapsibleText text={text || permalink} maxLines={8} />
+  );
+}
+
+function CardAuthor({ card }: { card: SocialCard }): ReactNode {
+  const { links } = useDevice();
+  const { network, author, authorHandle, authorUrl, avatarUrl } = card;
+  const className = 'shrink flex-row items-center gap-2.5';
+  const content = (
+    <>
+      <Avatar
+        size="small"
+        tone="muted"
+        name={author}
+        uri={avatarUrl}
+        icon={network === 'news' ? 'globe' : 'user'}
+      />
+      <View className="shrink">
+        <Text variant="strong" numberOfLines={authorHandle ? 1 : 2}>
+          {getCardTitle(card)}
+        </Text>
+        {authorHandle ? (
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+          >{`@${authorHandle}`}</Text>
+        ) : null}
+      </View>
+    </>
+  );
+  return authorUrl ? (
+    <Pressable
+      role="link"
+      className={className}
+      onPress={() => links.open(authorUrl).catch(showFailure)}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+}
 
 export function SocialCardContent({
   card,
@@ -30,8 +83,12 @@ export function SocialCardContent({
   const { t } = useTranslation();
   const { links } = useDevice();
   const [openEmbedUrl, setOpenEmbedUrl] = useState<string | null>(null);
-  const { network, author, authorHandle, permalink, embedUrl, mediaUrl } = card;
-  const title = getCardTitle(card);
+  const { network, permalink, embedUrl, mediaUrl } = card;
+  const timeText = card.isDateKnown ? formatTimeOrDay(card.postedAt) : null;
+  const openLabel =
+    network === 'news'
+      ? t('social.card.readArticle')
+      : t('social.card.view', { network: getNetworkName(network) });
 
   function openInBrowser(): void {
     links.open(permalink).catch(showFailure);
@@ -44,40 +101,23 @@ export function SocialCardContent({
 
   return (
     <View className="gap-1.5">
-      <View className="-mr-2.5 flex-row items-center gap-2.5">
-        <Avatar
-          size="small"
-          tone="muted"
-          name={author}
-          uri={card.avatarUrl}
-          icon={NETWORK_ICONS[network]}
-        />
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-            {authorHandle ? (
-              <Text variant="secondary">{` @${authorHandle}`}</Text>
-            ) : null}
-          </Text>
-          {card.isDateKnown && (
+      <View className="flex-row items-center justify-between gap-2.5">
+        <CardAuthor card={card} />
+        <Pressable
+          aria-label={timeText ? `${openLabel}, ${timeText}` : openLabel}
+          disabled={!permalink}
+          className="items-end justify-center gap-0.5"
+          onPress={openOriginal}
+        >
+          <Icon name={NETWORK_ICONS[network]} size={18} color="ink" />
+          {timeText !== null && (
             <Text variant="label" className="font-inter">
-              {formatDayAndTime(card.postedAt)}
+              {timeText}
             </Text>
           )}
-        </View>
-        <IconButton
-          variant="ghost"
-          icon={NETWORK_ICONS[network]}
-          label={
-            network === 'news'
-              ? t('social.card.readArticle')
-              : t('social.card.view', { network: getNetworkName(network) })
-          }
-          disabled={!permalink}
-          onPress={openOriginal}
-        />
+        </Pressable>
       </View>
-      <CollapsibleText text={card.text || permalink} maxLines={8} />
+      <CardText card={card} />
       {mediaUrl ? (
         <Pressable
           aria-label={card.mediaAlt || t('social.card.image')}
@@ -97,7 +137,7 @@ export function SocialCardContent({
       ) : null}
       {openEmbedUrl !== null && (
         <EmbedModal
-          title={title}
+          title={getCardTitle(card)}
           embedUrl={openEmbedUrl}
           onOpenInBrowser={openInBrowser}
           onClose={() => setOpenEmbedUrl(null)}

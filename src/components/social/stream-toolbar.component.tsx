@@ -1,21 +1,51 @@
 import {
   SOCIAL_ITEM_STATES,
-  SOCIAL_NETWORKS,
   type SocialItemFilter,
 } from '@pressrow/contract/social.type';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, IconButton } from '@/src/components/ui/button';
-import { ChoiceChips } from '@/src/components/ui/chips';
-import { TopTab, TopTabs } from '@/src/components/ui/top-tabs';
-import { getNetworkName } from '@/src/libs/social-networks';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/src/components/ui/button';
+import { MenuSheet } from '@/src/components/ui/menu-sheet';
+import {
+  SegmentedTab,
+  SegmentedTabs,
+} from '@/src/components/ui/segmented-tabs';
+import type { IconAction } from '@/src/types/ui.type';
+import { NetworkFilter } from './network-filter.component';
 
 interface StreamToolbarProps {
   filter: SocialItemFilter;
   onChange(filter: SocialItemFilter): void;
   onAddLink(): void;
   onOpenRules(): void;
+}
+
+/** On a narrower screen, the tabs leave room for only one button beside the network filter. */
+const MIN_WIDTH_FOR_ALL_BUTTONS = 360;
+
+function ToolbarActions({ actions }: { actions: IconAction[] }): ReactNode {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  if (width >= MIN_WIDTH_FOR_ALL_BUTTONS)
+    return actions.map(action => <IconButton key={action.label} {...action} />);
+  return (
+    <>
+      <IconButton
+        icon="sliders"
+        label={t('social.menu')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('social.menu')}
+          actions={actions}
+          onClosed={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 export function StreamToolbar({
@@ -26,51 +56,38 @@ export function StreamToolbar({
 }: StreamToolbarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <View className="flex-row">
-        <View className="flex-1">
-          <TopTabs>
-            {SOCIAL_ITEM_STATES.map(state => (
-              <TopTab
-                key={state}
-                label={t(`social.states.${state}`)}
-                isChosen={state === filter.state}
-                onPress={() => onChange({ ...filter, state })}
-              />
-            ))}
-          </TopTabs>
-        </View>
-        <View className="justify-center border-b border-line">
-          <IconButton
-            icon="link"
-            label={t('social.link.title')}
-            onPress={onAddLink}
-          />
-        </View>
-      </View>
-      <View className="flex-row items-center border-b border-line">
-        <View className="flex-1 border-r border-line py-0.5">
-          <ChoiceChips
-            isStrip
-            label={t('social.network')}
-            value={filter.network}
-            options={[undefined, ...SOCIAL_NETWORKS].map(network => ({
-              value: network,
-              label: network
-                ? getNetworkName(network)
-                : t('social.allNetworks'),
-            }))}
+    <SegmentedTabs
+      actions={
+        <View className="flex-row">
+          <NetworkFilter
+            network={filter.network}
             onChange={network => onChange({ ...filter, network })}
           />
+          <ToolbarActions
+            actions={[
+              {
+                icon: 'link',
+                label: t('social.link.title'),
+                onPress: onAddLink,
+              },
+              {
+                icon: 'sliders',
+                label: t('social.rules.title'),
+                onPress: onOpenRules,
+              },
+            ]}
+          />
         </View>
-        <Button
-          variant="ghost"
-          size="small"
-          icon="sliders"
-          label={t('social.rules.title')}
-          onPress={onOpenRules}
+      }
+    >
+      {SOCIAL_ITEM_STATES.map(state => (
+        <SegmentedTab
+          key={state}
+          label={t(`social.states.${state}`)}
+          isSelected={state === filter.state}
+          onPress={() => onChange({ ...filter, state })}
         />
-      </View>
-    </>
+      ))}
+    </SegmentedTabs>
   );
 }

@@ -1,6 +1,7 @@
 import type { SocialItem } from '@pressrow/contract/social.type';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getAuthorMuteName } from '@/src/libs/social-networks';
 import { showFailure, showToast } from '@/src/libs/toast';
 import { useNewsroom } from '@/src/providers/newsroom.provider';
 import { confirm } from '@/src/store/useConfirm';
@@ -18,6 +19,7 @@ export interface ItemActions {
 const DOUBLE_TAP_MS = 300;
 
 export function useItemActions({
+  items,
   releaseItems,
   reload,
 }: ItemStream): ItemActions {
@@ -73,9 +75,18 @@ export function useItemActions({
       if (isConfirmed) await service.applyItemAction(id, 'restore');
     },
     async muteAuthor(name) {
+      const itemIds = (items ?? [])
+        .filter(
+          item => item.state === 'new' && getAuthorMuteName(item) === name,
+        )
+        .map(item => item.id);
       await service.muteAuthor(name);
       await reload();
-      showToast(t('social.item.muted', { name }));
+      showUndoToast(t('social.item.muted', { name }), async () => {
+        await service.unmuteAuthor(name);
+        if (itemIds.length > 0)
+          await service.applyBulkAction(itemIds, 'restore');
+      });
     },
   };
 }

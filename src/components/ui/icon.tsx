@@ -1,5 +1,7 @@
+import { X_LOGO_PATH } from '@pressrow/contract/x-logo';
 import { FontAwesome } from '@react-native-vector-icons/fontawesome/static';
 import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { useColors, type ColorToken } from '@/src/libs/theme';
 import type { IconName } from '@/src/types/ui.type';
 
@@ -15,12 +17,15 @@ export function Icon({
   size = 20,
   color = 'muted',
 }: IconProps): ReactNode {
+  const colors = useColors();
+  // This version of FontAwesome predates X's logo.
+  if (name === 'x-logo')
+    return (
+      <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+        <Path d={X_LOGO_PATH} fill={colors[color]} />
+      </Svg>
+    );
   return (
-    <FontAwesome
-      aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[color]}
-    />
+    <FontAwesome aria-hidden name={name} size={size} color={colors[color]} />
   );
 }
