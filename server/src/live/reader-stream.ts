@@ -6,6 +6,7 @@ import {
 } from '@pressrow/contract/limits';
 import { LRUCache } from 'lru-cache';
 import type { AppContext } from '../context.type';
+import { createSharedDelay } from '../platform/concurrency';
 import { NotFoundError } from '../platform/http-error';
 import { parseQueryString } from '../platform/request';
 import { parseInput } from '../platform/validation';
@@ -18,6 +19,8 @@ const stampsByText = new LRUCache<string, number>({
   max: 100,
   memoMethod: since => parseInput(sinceSchema, { since }).since,
 });
+/** Node accepts one connection in each turn of the event loop. Answering them in batches takes less CPU. */
+const waitForBatch = createSharedDelay(10);
 const MAX_REPLAY_ROWS = MAX_REPLIES_BEHIND * CHANGES_PER_REPLY;
 
 /** Without a stamp, the stream starts at the present and replays nothing. */
@@ -55,6 +58,7 @@ export async function openReaderStream(
   response: ServerResponse,
 ): Promise<void> {
   const since = parseReaderStamp(request);
+  await waitForBatch();
   // Without chunked encoding, the same encoded bytes can be written directly to every socket.
   response.removeHeader('Transfer-Encoding');
   response.writeHead(200, {

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 export interface KeyedMutex {
   /** Runs tasks that have the same `key` one at a time, in call order. */
   runExclusive<Result>(
@@ -37,5 +39,16 @@ export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
       lastRun = lastRun.then(startRun, startRun);
     }
     return lastRun;
+  };
+}
+
+/** Returns a function whose concurrent callers all resume together, `delayMs` after the first of them called. */
+export function createSharedDelay(delayMs: number): () => Promise<void> {
+  let pendingDelay: Promise<void> | null = null;
+  return () => {
+    pendingDelay ??= setTimeout(delayMs).then(() => {
+      pendingDelay = null;
+    });
+    return pendingDelay;
   };
 }
