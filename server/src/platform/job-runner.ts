@@ -48,6 +48,8 @@ export async function startJobRunner(platform: Platform): Promise<StopTask> {
       concurrency: JOB_CONCURRENCY,
       pollInterval: 5 * SECOND,
       noHandleSignals: true,
+      // Unbatched, a database error while a job is being completed is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: createWorkerLogger(logger),
     });
     void runner.promise
