@@ -3,12 +3,11 @@ import { MINUTE } from '@pressrow/contract/time';
 import { addMilliseconds } from '../platform/clock';
 import type { Queryable } from '../platform/database';
 import { HttpError, RuleViolationError } from '../platform/http-error';
-import { enqueueJob, type Job } from '../platform/jobs';
+import type { Job } from '../platform/jobs';
 import type { Platform } from '../platform/platform.type';
 import { getMediaDirectory, removeDirectory } from './media-storage';
 import type { MediaRow } from './media.projection';
 
-const ERASE_JOB_NAME = 'erase_media';
 const ERASE_RETRY_DELAY_MS = MINUTE;
 
 interface MediaReference {
@@ -47,7 +46,7 @@ export async function retainMedia(
     );
 }
 
-/** Marks those `mediaIds` that no post references as deleted, and enqueues the removal of their files. */
+/** Marks those `mediaIds` that no post references as deleted. The next sweep starts the removal of their files. */
 export async function releaseMedia(
   { clock }: Platform,
   db: Queryable,
@@ -58,17 +57,16 @@ export async function releaseMedia(
   await db.execute('SELECT FROM media WHERE id = ANY($1) FOR UPDATE', [
     mediaIds,
   ]);
-  const rows = await db.queryRows<{ id: string }>(
+  await db.execute(
     `UPDATE media SET is_deleted = true, erase_at = $2
-     WHERE id = ANY($1) AND NOT EXISTS (SELECT FROM post_media WHERE media_id = media.id) RETURNING id`,
+     WHERE id = ANY($1) AND NOT EXISTS (SELECT FROM post_media WHERE media_id = media.id)`,
     [mediaIds, clock.now()],
   );
-  for (const { id } of rows) await enqueueJob(db, ERASE_JOB_NAME, id);
 }
 
 export function createEraseMediaJob({ db, clock, settings }: Platform): Job {
   return {
-    name: ERASE_JOB_NAME,
+    name: 'erase_media',
     dueRowsSql: 'SELECT id FROM media WHERE erase_at <= $1',
     async processRow(mediaId) {
       const now = clock.now();

@@ -77,7 +77,8 @@ export async function listThreads(
          AS "lastMessage"
      FROM (SELECT * FROM support_threads WHERE position < $1 AND ($3::boolean IS NULL OR is_waiting = $3)
        ORDER BY position DESC LIMIT $2) thread
-     JOIN support_messages message USING (org_id, position)
+     CROSS JOIN LATERAL (SELECT author_id, text, created_at FROM support_messages
+       WHERE org_id = thread.org_id AND position = thread.position LIMIT 1) message
      JOIN organisations ON organisations.id = org_id
      JOIN users ON users.id = author_id
      ORDER BY position DESC`,
