@@ -35,8 +35,28 @@ export async function launchApp(page: Page, serverUrl: string) {
   await appIsDrawn(page);
 }
 
+/** A reload aborts uncommitted IndexedDB writes. A read completes only after every earlier write has committed. */
+async function waitForStorageWrites(page: Page) {
+  await page.evaluate(async () => {
+    for (const { name } of await indexedDB.databases()) {
+      const request = indexedDB.open(name!);
+      await new Promise(resolve =>
+        request.addEventListener('success', resolve),
+      );
+      const database = request.result;
+      const storeName = database.objectStoreNames[0]!;
+      const read = database
+        .transaction(storeName)
+        .objectStore(storeName)
+        .count();
+      await new Promise(resolve => read.addEventListener('success', resolve));
+    }
+  });
+}
+
 /** Kills and reopens the app. Its keychain, storage, kept files and the switches stay. */
 export async function restartApp(page: Page) {
+  await waitForStorageWrites(page);
   await page.reload();
   await appIsDrawn(page);
 }
