@@ -150,6 +150,21 @@ test('blank lines are shown only in an expanded post', async ({
   await expect(app.getByRole('article')).toContainText(/A line\nA line/);
 });
 
+test('a post that no longer fits after a rotation gets Show more', async ({
+  newsroom,
+  liveConsole: { app, event },
+}) => {
+  await app.setViewportSize({ width: 740, height: 360 });
+  await newsroom.createPost(event, {
+    body: 'Road closed. '.repeat(12),
+    pinned: true,
+  });
+  // The hidden copy of the text is removed once it has been measured.
+  await expect(app.getByText('Road closed')).toHaveCount(1);
+  await app.setViewportSize({ width: 360, height: 740 });
+  await expect(getButton(app, 'Show more')).toBeVisible();
+});
+
 test('search finds a post beyond the loaded page', async ({
   server,
   newsroom,

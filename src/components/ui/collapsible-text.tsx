@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import ViewMoreText from 'react-native-view-more-text';
 import { useColors } from '@/src/libs/theme';
 import { LinkedText } from './linked-text';
@@ -54,12 +55,19 @@ export function CollapsibleText({
   text,
   maxLines,
 }: CollapsibleTextProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const estimatedLineCount = listNonBlankLines(text).reduce(
     (sum, line) => sum + Math.ceil(line.length / CHARACTERS_PER_LINE),
     0,
   );
   // The button takes almost two lines, so hiding a single line would save nothing.
   if (estimatedLineCount <= maxLines + 1) return <LinkedText text={text} />;
-  // ViewMoreText measures only once, so a recycled row needs a new instance.
-  return <MeasuredText key={text} text={text} maxLines={maxLines} />;
+  // ViewMoreText measures only once, so a recycled row, a rotation or a new text size needs a new instance.
+  return (
+    <MeasuredText
+      key={`${width}/${fontScale}/${text}`}
+      text={text}
+      maxLines={maxLines}
+    />
+  );
 }
