@@ -1,6 +1,12 @@
 import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Image, ScrollView, View } from 'react-native';
+import {
+  FlatList,
+  Image,
+  ScrollView,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { IconButton } from '@/src/components/ui/button';
 import { FullScreenModal } from '@/src/components/ui/full-screen-modal';
 import { Text } from '@/src/components/ui/text';
@@ -60,13 +66,18 @@ function MediaPager({
     height: 0,
     initialIndex: 0,
   });
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A longer caption changes the height mid-swipe, and a new `initialScrollIndex` would interrupt that swipe.
+    const isSameWidth = layout.width === width;
+    setLayout({
+      ...layout,
+      initialIndex: isSameWidth ? initialIndex : currentIndex,
+    });
+  }
+
   return (
-    <View
-      className="flex-1"
-      onLayout={({ nativeEvent }) =>
-        setLayout({ ...nativeEvent.layout, initialIndex: currentIndex })
-      }
-    >
+    <View className="flex-1" onLayout={handleLayout}>
       {width > 0 && (
         // Rotation changes every page's offset, so the list starts again at the current page.
         <FlatList
