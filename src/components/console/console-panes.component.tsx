@@ -73,7 +73,13 @@ export function ConsolePanes({
   }
 
   const tabBar = (
-    <TopTabs>
+    <TopTabs
+      visibleEdge={
+        tabs.findIndex(tab => tab === selectedTab) < tabs.length / 2
+          ? 'start'
+          : 'end'
+      }
+    >
       {tabs.map(tab => (
         <TabButton
           key={tab.key}

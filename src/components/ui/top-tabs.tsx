@@ -1,19 +1,42 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Action } from '@/src/types/ui.type';
 import { CountPill } from './badge';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
+interface TopTabsProps {
+  /** The end to scroll to when the tabs don't fit, so that the selected one is in view. */
+  visibleEdge?: 'start' | 'end';
+}
+
 /** Its tabs share the width, and scroll when they don't fit. */
-export function TopTabs({ children }: PropsWithChildren): ReactNode {
+export function TopTabs({
+  visibleEdge,
+  children,
+}: PropsWithChildren<TopTabsProps>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToEdge(): void {
+    if (visibleEdge === 'start') scrollRef.current?.scrollTo({ x: 0 });
+    if (visibleEdge === 'end') scrollRef.current?.scrollToEnd();
+  }
+
+  useEffect(scrollToEdge, [visibleEdge]);
   return (
     <View className="border-b border-line">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
+        onLayout={scrollToEdge}
       >
         <View role="tablist" className="grow flex-row">
           {children}
