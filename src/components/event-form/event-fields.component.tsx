@@ -35,6 +35,7 @@ export function EventFields({
         name="title"
         label={t('eventForm.title')}
         placeholder={t('eventForm.titleExample')}
+        isWrapping
       />
       <Field label={t('eventForm.topic')}>
         <ChoiceChips
