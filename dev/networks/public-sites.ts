@@ -1,7 +1,11 @@
 import escapeHtml from 'escape-html';
 import { Router, type RequestHandler } from 'express';
 import type { StandInPost } from './post-store';
-import { drawImage, renderEmbedPage } from './stand-in-pages';
+import {
+  drawImage,
+  renderArticlePage,
+  renderEmbedPage,
+} from './stand-in-pages';
 import type { StandInState } from './stand-in.type';
 
 /** The first posts on X and YouTube, which the adapters read to tell a deletion from an outage. */
@@ -105,7 +109,9 @@ export function createPublicSites(state: StandInState): Router {
     .get('/', (_request, response) => response.send('Stand-in news site'))
     .get('/articles/:id', ({ params }, response) => {
       const post = state.findPost(params.id);
-      response.status(post ? 200 : 404).send(renderEmbedPage('News', post));
+      return post
+        ? response.send(renderArticlePage(post, state.getImageUrl(post.id)))
+        : response.sendStatus(404);
     })
     .get('/images/:seed.jpg', async ({ params }, response) =>
       response.type('jpeg').send(await drawImage(params.seed)),

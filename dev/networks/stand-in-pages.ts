@@ -28,6 +28,15 @@ export function renderEmbedPage(
   );
 }
 
+export function renderArticlePage(
+  { name, text }: StandInPost,
+  imageUrl: string,
+): string {
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(text)}</title>
+    <meta property="og:site_name" content="${escapeHtml(name)}"><meta property="og:image" content="${imageUrl}">
+    <h1>${escapeHtml(text)}</h1>`;
+}
+
 /** Draws a harbour skyline whose colours and buildings depend on `seed`. */
 export function drawImage(seed: string): Promise<Buffer> {
   const [hueByte = 0, sunByte = 0, ...heights] = createHash('md5')

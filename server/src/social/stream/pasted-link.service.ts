@@ -54,16 +54,32 @@ function findItemByLink(
   ]);
 }
 
+/** A feed entry's id comes from its feed, so a pasted web page is matched to it by permalink. */
+async function resolveFeedEntry(
+  db: Queryable,
+  eventId: string,
+  link: ItemLink,
+): Promise<ItemLink> {
+  if (link.network !== 'news') return link;
+  const entry = await db.queryOptional<Pick<ItemLink, 'externalId'>>(
+    `SELECT external_id AS "externalId" FROM social_items WHERE event_id = $1 AND network = 'news' AND permalink = $2
+     ORDER BY state = 'added' DESC, position LIMIT 1`,
+    [eventId, link.permalink],
+  );
+  return { ...link, ...entry };
+}
+
 /** Stores the linked post as an item, or as a plain link if its network cannot be read. A dismissed item becomes new again. */
 export async function importPastedLink(
   context: AppContext,
   { orgId, eventId }: EventActor,
   pastedText: string,
 ): Promise<{ item: SocialItem; isRepeat: boolean }> {
-  const link = await expandShortLink(
+  const expandedLink = await expandShortLink(
     context.social.endpoints,
     parsePastedLink(pastedText),
   );
+  const link = await resolveFeedEntry(context.db, eventId, expandedLink);
   const existingItem = await findItemByLink(context.db, eventId, link);
   const isRepeat = existingItem !== undefined;
   const fetchedItem = existingItem?.text

@@ -186,3 +186,19 @@ test('the title of an error page is not used', async ({ social, networks }) => {
     permalink: networks.getArticleUrl('1'),
   });
 });
+
+test('pasting the link of a feed entry returns that entry', async ({
+  social,
+  networks,
+}) => {
+  const { id } = networks.addPost({
+    network: 'news',
+    handle: 'wire',
+    text: 'Recount',
+  });
+  await social.createRule({ sources: [networks.getFeedUrl('wire')] });
+  const { body: item } = await social.pasteLink(
+    `${networks.getArticleUrl(id)}?utm_source=app`,
+  );
+  expect(await social.listItems()).toMatchObject([{ id: item.id }]);
+});
