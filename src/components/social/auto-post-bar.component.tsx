@@ -49,8 +49,9 @@ export function AutoPostBar({
   }
 
   return (
-    <View className="flex-row items-center gap-1 bg-warning-tint py-1.5 pl-4 pr-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-1 bg-warning-tint py-1.5 pl-4 pr-2">
+      {/* With large text, the buttons wrap so that the countdown stays readable. */}
+      <View className="shrink grow basis-[144px]">
         <Text variant="strong" tone="warning" numberOfLines={1}>
           {next ? (
             <Countdown dueAt={receivedAt + next.dueInMs} />
@@ -67,28 +68,30 @@ export function AutoPostBar({
           {next ? next.item.text || getCardTitle(next.item) : idleHint}
         </Text>
       </View>
-      {next && (
+      <View className="flex-row gap-1">
+        {next && (
+          <Button
+            variant="outline"
+            size="small"
+            className="bg-surface"
+            label={t('social.autoPost.skip')}
+            disabled={skip.isBusy}
+            onPress={() =>
+              skip.runAction(() =>
+                service.applyItemAction(next.item.id, 'skip').then(onChange),
+              )
+            }
+          />
+        )}
         <Button
-          variant="outline"
+          variant="danger"
           size="small"
-          className="bg-surface"
-          label={t('social.autoPost.skip')}
-          disabled={skip.isBusy}
-          onPress={() =>
-            skip.runAction(() =>
-              service.applyItemAction(next.item.id, 'skip').then(onChange),
-            )
-          }
+          label={t('social.autoPost.stop')}
+          aria-label={t('social.autoPost.stopLabel')}
+          disabled={stop.isBusy}
+          onPress={() => stop.runAction(stopAutoPost)}
         />
-      )}
-      <Button
-        variant="danger"
-        size="small"
-        label={t('social.autoPost.stop')}
-        aria-label={t('social.autoPost.stopLabel')}
-        disabled={stop.isBusy}
-        onPress={() => stop.runAction(stopAutoPost)}
-      />
+      </View>
     </View>
   );
 }
