@@ -92,6 +92,8 @@ export function createMessageQueue(
       getRows().length >= FLOOD.rowCount &&
       deferredChanges.size >= FLOOD.newCount;
     if (isFlood) isHeld = true;
+    // Colleagues can decide every deferred message, which leaves no pill to release the list with.
+    else if (isIdle() && deferredChanges.size === 0) isHeld = false;
     list.trim(maxRowCount);
     if (isHeld) newCount.set(deferredChanges.size);
     else void releaseList();
@@ -99,6 +101,10 @@ export function createMessageQueue(
 
   function getRows(): ChatMessage[] {
     return view.current().items ?? [];
+  }
+
+  function isIdle(): boolean {
+    return !idleTimer && holdReasons.size === 0;
   }
 
   function isListed(message: ChatMessage): boolean {
@@ -209,8 +215,7 @@ export function createMessageQueue(
     clearTimeout(idleTimer);
     idleTimer = setTimeout(() => {
       idleTimer = undefined;
-      if (holdReasons.size === 0 && deferredChanges.size === 0)
-        void releaseList();
+      if (isIdle() && deferredChanges.size === 0) void releaseList();
     }, IDLE_TIMEOUT_MS);
   }
 
@@ -219,7 +224,7 @@ export function createMessageQueue(
     holdList,
     releaseList,
     releaseIfIdle() {
-      if (!idleTimer && holdReasons.size === 0) void releaseList();
+      if (isIdle()) void releaseList();
     },
     current: view.current,
     subscribe(listener) {

@@ -154,3 +154,14 @@ test.for([
     expect(queue.listIds()).toEqual(expectedIds);
   },
 );
+
+test('an idle list is released once a colleague has decided every new message', async () => {
+  const queue = await openQueue(2);
+  queue.holdList();
+  await queue.addMessages(1);
+  await vi.advanceTimersByTimeAsync(60_000);
+  queue.setState(2, 'live');
+  queue.setState(3, 'live');
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(queue.listIds()).toEqual([1]);
+});

@@ -104,6 +104,7 @@ export const chatStyles = /* css */ `
     width: 100%;
   }
   .composer b {
+    display: block;
     color: var(--ink);
   }
   .composer label {
@@ -135,6 +136,9 @@ export const chatStyles = /* css */ `
     text-overflow: ellipsis;
   }
   @container (width < 360px) {
+    .room {
+      margin-inline: 0;
+    }
     .composer {
       padding-inline: 8px;
     }

@@ -20,6 +20,7 @@ import { BacklogBar } from './backlog-bar.component';
 import { ChatMenu } from './chat-menu.component';
 import { ChatSettings, type SettingsSheet } from './chat-settings.component';
 import { ChatToolbar, SearchToolbar } from './chat-toolbar.component';
+import { EmptyList } from './empty-list.component';
 import type { DecisionCommand, MessageCommand } from './message-commands';
 import { MessageList } from './message-list.component';
 import { MessageSheet, TimeoutMenu } from './message-sheet.component';
@@ -153,6 +154,14 @@ export function ChatPane({ isVisible }: PaneProps): ReactNode {
         queue={queue}
         filter={filter}
         selectedIds={selectedIds}
+        empty={
+          <EmptyList
+            filter={filter}
+            onClearFilters={() =>
+              changeFilter({ flagged: false, kind: undefined })
+            }
+          />
+        }
         onOpen={setOpenMessage}
         onToggleSelected={toggleSelected}
         onCommand={runCommand}

@@ -1,4 +1,5 @@
 import type { ChatMessage, MessageAction } from '@pressrow/contract/chat.type';
+import type { EventRecord } from '@pressrow/contract/event.type';
 import { i18n } from '@/src/libs/i18n';
 import type { IconAction } from '@/src/types/ui.type';
 
@@ -34,26 +35,30 @@ export function toIconAction(
   };
 }
 
-/** Returns the two commands that a row offers as buttons and swipes. */
-export function getQuickCommands({
-  state,
-  flagged,
-}: ChatMessage): Record<'accept' | 'reject', MessageCommand> {
+export function isChatOpen({ chatEnabled, status }: EventRecord): boolean {
+  return chatEnabled && status !== 'ended';
+}
+
+/** Returns the commands that a row offers as buttons and swipes. */
+export function getQuickCommands(
+  { state, flagged }: ChatMessage,
+  canReply: boolean,
+): { accept?: MessageCommand; reject: MessageCommand } {
   if (state === 'pending') return { accept: 'approve', reject: 'hide' };
-  if (state === 'live')
-    return { accept: flagged ? 'unflag' : 'reply', reject: 'hide' };
-  return { accept: 'restore', reject: 'delete' };
+  if (state !== 'live') return { accept: 'restore', reject: 'delete' };
+  if (flagged) return { accept: 'unflag', reject: 'hide' };
+  return { accept: canReply ? 'reply' : undefined, reject: 'hide' };
 }
 
 export function listCommands(
   message: ChatMessage,
-  mayPromote: boolean,
+  { canReply, canPromote }: Record<'canReply' | 'canPromote', boolean>,
 ): MessageCommand[] {
-  const { accept, reject } = getQuickCommands(message);
-  const commands = new Set([accept, reject]);
+  const { accept, reject } = getQuickCommands(message, canReply);
+  const commands = new Set(accept ? [accept, reject] : [reject]);
   if (message.state !== 'hidden') {
-    commands.add('reply');
-    if (mayPromote) commands.add('promote');
+    if (canReply) commands.add('reply');
+    if (canPromote) commands.add('promote');
   }
   commands.add('delete');
   return message.fromPublisher

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NewPill } from '@/src/components/ui/new-pill';
 import { PagedList } from '@/src/components/ui/paged-list';
-import { EmptyState } from '@/src/components/ui/states';
 import { matchesFilter } from '@/src/libs/message-filter';
+import { useConsole } from '@/src/providers/console.provider';
 import {
   MAX_DEFERRED_CHANGES,
   type MessageQueue,
 } from '@/src/service/message-queue.service';
 import { useObserved } from '@/src/store/useObserved';
+import { isChatOpen } from './message-commands';
 import { MessageRow, type MessageRowHandlers } from './message-row.component';
 
 interface MessageListProps extends MessageRowHandlers {
@@ -19,17 +20,12 @@ interface MessageListProps extends MessageRowHandlers {
   filter: MessageFilter;
   /** Null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
+  empty: ReactNode;
 }
 
 const TOP_THRESHOLD_PX = 24;
 /** The queue inserts no row above a scrolled list, so the list needs no offset correction of its own. */
 const NO_OFFSET_CORRECTION = { disabled: true };
-const EMPTY_ICONS = {
-  pending: 'check',
-  live: 'comments',
-  hidden: 'eye-slash',
-  filtered: 'search',
-} as const;
 
 /** A separate component, so that a new count does not re-render the list. */
 function NewMessagesPill({
@@ -52,13 +48,12 @@ export function MessageList({
   queue,
   filter,
   selectedIds,
+  empty,
   ...handlers
 }: MessageListProps): ReactNode {
-  const { t } = useTranslation();
+  const { event } = useConsole();
   const listState = useObserved(queue);
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
-  const emptyVariant =
-    filter.state && !filter.flagged && !filter.kind ? filter.state : 'filtered';
 
   async function showNewMessages(): Promise<void> {
     await queue.releaseList();
@@ -97,16 +92,11 @@ export function MessageList({
               isSelected={selectedIds?.has(item.id)}
               isRetained={!matchesFilter(item, filter)}
               showsState={!filter.state}
+              canReply={isChatOpen(event)}
               {...handlers}
             />
           )}
-          empty={
-            <EmptyState
-              icon={EMPTY_ICONS[emptyVariant]}
-              title={t(`chat.empty.${emptyVariant}`)}
-              hint={t(`chat.empty.${emptyVariant}Hint`)}
-            />
-          }
+          empty={empty}
         />
       </View>
       <NewMessagesPill queue={queue} onPress={showNewMessages} />

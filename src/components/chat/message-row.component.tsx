@@ -33,6 +33,7 @@ interface MessageRowProps extends MessageRowHandlers {
   isRetained: boolean;
   /** For a list that mixes states. */
   showsState: boolean;
+  canReply: boolean;
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -40,6 +41,7 @@ export const MessageRow = memo(function MessageRow({
   isSelected,
   isRetained,
   showsState,
+  canReply,
   onOpen,
   onToggleSelected,
   onCommand,
@@ -47,8 +49,9 @@ export const MessageRow = memo(function MessageRow({
   const { t } = useTranslation();
   const isSelecting = isSelected !== undefined;
   const hasActions = !isSelecting && !isRetained;
-  const { accept, reject } = getQuickCommands(message);
-  const acceptAction = toIconAction(accept, () => onCommand(accept, message));
+  const { accept, reject } = getQuickCommands(message, canReply);
+  const acceptAction =
+    accept && toIconAction(accept, () => onCommand(accept, message));
   const rejectAction = toIconAction(reject, () => onCommand(reject, message));
   const showsStatus = !isRetained && (showsState || message.decision !== null);
   return (
@@ -92,7 +95,7 @@ export const MessageRow = memo(function MessageRow({
         {/* A fixed offset from the top puts the next row's buttons under the same thumb position. */}
         <View
           pointerEvents={hasActions ? 'box-none' : 'none'}
-          className="absolute right-2 top-3 min-h-[44px] w-24 flex-row items-center justify-end gap-2"
+          className={`absolute right-2 top-3 min-h-[44px] w-24 flex-row items-center gap-2 ${hasActions ? '' : 'justify-end'}`}
         >
           {hasActions && (
             <>
@@ -102,10 +105,12 @@ export const MessageRow = memo(function MessageRow({
                 label={rejectAction.label}
                 onPress={rejectAction.onPress}
               />
-              <IconButton
-                variant={accept === 'reply' ? 'soft' : 'solid'}
-                {...acceptAction}
-              />
+              {acceptAction && (
+                <IconButton
+                  variant={accept === 'reply' ? 'soft' : 'solid'}
+                  {...acceptAction}
+                />
+              )}
             </>
           )}
           {isRetained && (

@@ -7,9 +7,11 @@ import { MenuSheet } from '@/src/components/ui/menu-sheet';
 import { Pressable } from '@/src/components/ui/pressable';
 import { Sheet } from '@/src/components/ui/sheet';
 import { Text } from '@/src/components/ui/text';
+import { useConsole } from '@/src/providers/console.provider';
 import { useMay } from '@/src/providers/newsroom.provider';
 import type { IconAction } from '@/src/types/ui.type';
 import {
+  isChatOpen,
   listCommands,
   toIconAction,
   type MessageCommand,
@@ -32,7 +34,10 @@ function CommandTile({
   onPress,
 }: IconAction): ReactNode {
   return (
-    <Pressable className="w-1/4 items-center gap-1 p-0.5" onPress={onPress}>
+    <Pressable
+      className="w-1/4 items-center gap-1 p-0.5 sm:flex-1"
+      onPress={onPress}
+    >
       <Avatar icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       <Text variant="label" tone="ink" className="text-center">
         {label}
@@ -48,7 +53,12 @@ export function MessageSheet({
   onClosed,
 }: MessageSheetProps): ReactNode {
   const [outcome, setOutcome] = useState<MessageCommand | 'dismissed'>();
-  const commands = listCommands(message, useMay('posts.write'));
+  const { event } = useConsole();
+  const mayWritePosts = useMay('posts.write');
+  const commands = listCommands(message, {
+    canReply: isChatOpen(event),
+    canPromote: mayWritePosts && event.status === 'live',
+  });
   const closeSheet = (result: typeof outcome): void =>
     setOutcome(firstResult => firstResult ?? result);
   return (

@@ -70,9 +70,13 @@ export function ReaderDetails({
   return (
     <>
       <View className="gap-2 rounded-2xl border border-line p-3">
-        <View className="flex-row">
+        <View className="flex-row flex-wrap gap-x-3">
           {RECORD_FIELDS.map(field => (
-            <View key={field} accessible className="flex-1 items-center">
+            <View
+              key={field}
+              accessible
+              className="min-w-[72px] grow items-center"
+            >
               <Text variant="heading">{record[field]}</Text>
               <Text variant="label">{t(`chat.reader.${field}`)}</Text>
             </View>

@@ -1,5 +1,6 @@
 import type { ChatMessage, NewReply } from '@pressrow/contract/chat.type';
-import { isBlank } from '@pressrow/contract/text';
+import { TEXT_LIMITS } from '@pressrow/contract/limits';
+import { countCharacters, isBlank } from '@pressrow/contract/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,6 +27,7 @@ export function ReplyComposer({
   const [draft, setDraft] = useState({ id: '', text: '' });
   const { isBusy, errorBanner, runAction } = useSheetAction();
   const hasText = !isBlank(draft.text);
+  const excessCount = countCharacters(draft.text.trim()) - TEXT_LIMITS.message;
   useLeaveGuard(hasText);
 
   async function sendDraft(): Promise<void> {
@@ -53,6 +55,11 @@ export function ReplyComposer({
         />
       </View>
       {errorBanner}
+      {excessCount > 0 && (
+        <Text variant="label" tone="danger" aria-live="polite" className="px-2">
+          {t('chat.reply.tooLong', { count: excessCount })}
+        </Text>
+      )}
       <View className="flex-row items-end gap-2">
         <GrowingTextBox
           autoFocus
@@ -65,7 +72,7 @@ export function ReplyComposer({
           variant="solid"
           icon="paper-plane"
           label={t('chat.reply.send')}
-          disabled={!hasText}
+          disabled={!hasText || excessCount > 0}
           isBusy={isBusy}
           onPress={() => runAction(sendDraft)}
         />

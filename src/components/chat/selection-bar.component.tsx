@@ -55,13 +55,13 @@ export function SelectionBar({
 
   return (
     <View className="border-t border-line px-2 pb-2">
-      <View className="flex-row items-center">
+      <View className="flex-row flex-wrap items-center justify-end">
         <IconButton
           icon="times"
           label={t('chat.selection.stop')}
           onPress={() => onSelect(null)}
         />
-        <Text variant="strong" aria-live="polite" className="flex-1">
+        <Text variant="strong" aria-live="polite" className="grow">
           {t('chat.selection.count', { count: selectedRows.length })}
         </Text>
         <Button
