@@ -274,7 +274,7 @@ test('opening the chat clears the unread count in the events list', async ({
   await insertMessages(server.db, event.id, 3, 'pending');
   const app = await openApp(newsroom.owner);
   const unreadPill = app.getByRole('img', { name: /unread/ });
-  await expect(unreadPill).toHaveText('3');
+  await expect(unreadPill).toHaveAccessibleName('3 unread in chat');
   await openConsole(app, event, 'Chat');
   await expect(app.getByRole('tab', { name: 'Pending 3' })).toBeVisible();
   await clickButton(app, 'Back');
