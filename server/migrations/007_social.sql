@@ -1,5 +1,6 @@
 CREATE TABLE connections (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  position bigint GENERATED ALWAYS AS IDENTITY,
   org_id uuid NOT NULL REFERENCES organisations,
   network text NOT NULL CHECK (network IN ('twitter', 'facebook', 'instagram', 'youtube')),
   account_name text NOT NULL,

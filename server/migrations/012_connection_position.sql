@@ -1,1 +1,0 @@
-ALTER TABLE connections ADD COLUMN position bigint GENERATED ALWAYS AS IDENTITY;
