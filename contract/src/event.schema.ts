@@ -43,10 +43,9 @@ export const eventEditSchema = Joi.object<Partial<EventSettings>>({
   pageUrl: webAddress.allow(null),
 });
 
-export const newEventSchema = eventEditSchema.fork(
-  ['title', 'topic', 'startsAt'],
-  field => field.required(),
-) as Joi.ObjectSchema<NewEvent>;
+export const newEventSchema = eventEditSchema
+  .fork(['title', 'topic', 'startsAt'], field => field.required())
+  .append<NewEvent>({ clientId: callerKey });
 
 export interface EventQuery extends Paging {
   status?: EventShelf;

@@ -35,7 +35,10 @@ export interface EventSettings {
 }
 
 export type NewEvent = Pick<EventSettings, 'title' | 'topic' | 'startsAt'> &
-  Partial<EventSettings>;
+  Partial<EventSettings> & {
+    /** A repeated `clientId` returns the event that it created, unchanged. */
+    clientId?: string;
+  };
 
 /** The stored event, as `event.updated` carries it. */
 export interface EventRecord extends EventSettings {

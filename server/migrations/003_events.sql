@@ -31,6 +31,7 @@ CREATE TABLE events (
   page_url text,
   embed_key text NOT NULL UNIQUE,
   created_by uuid NOT NULL REFERENCES users,
+  client_id text,
   created_at timestamptz NOT NULL,
   deleted_at timestamptz,
   -- Stamp of the last change to this row.
@@ -38,7 +39,8 @@ CREATE TABLE events (
   -- The highest stamp given to any row of the event.
   latest_stamp bigint NOT NULL,
   -- Minutes since 1970. Indexed instead of `latest_stamp`, whose index would make every write update all indexes.
-  latest_minute bigint NOT NULL GENERATED ALWAYS AS (latest_stamp / 60000000) STORED
+  latest_minute bigint NOT NULL GENERATED ALWAYS AS (latest_stamp / 60000000) STORED,
+  UNIQUE (org_id, created_by, client_id)
 );
 CREATE INDEX ON events (org_id, position);
 CREATE INDEX ON events (org_id, starts_at, position);

@@ -40,7 +40,7 @@ interface EventsState {
   loadMore(listName: EventShelf): Promise<void>;
   /** Applies a frame from the organisation's socket. */
   applyChanges(changes: Change[]): void;
-  create(event: NewEvent): Promise<void>;
+  create(event: NewEvent): Promise<LiveEvent>;
   edit(eventId: string, edit: Partial<EventSettings>): Promise<void>;
   step(eventId: string, step: events.EventStep): Promise<void>;
   remove(eventId: string): Promise<void>;
@@ -177,6 +177,7 @@ export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
       const created = await events.createEvent(api(), orgId(), event);
       applyRecord(created);
       set({ tab: created.status });
+      return created;
     },
     edit: (eventId, edit) =>
       events.editEvent(api(), eventId, edit).then(applyRecord),

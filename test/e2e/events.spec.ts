@@ -35,6 +35,31 @@ test('acceptance 2: create event', async ({ newsroom, openApp }) => {
   await expect(app.getByText('EU summit')).toBeVisible();
 });
 
+test('saving again after a lost response updates the event that was created', async ({
+  newsroom,
+  openApp,
+}) => {
+  const eventsPath = `/orgs/${newsroom.orgId}/events`;
+  const app = await openApp(newsroom.owner);
+  await app.route(
+    `**${eventsPath}`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await clickButton(app, 'New event');
+  await getField(app, 'Title').fill('EU sumit');
+  await clickButton(app, 'Save');
+  await expect(app.getByRole('alert')).toBeVisible();
+  await getField(app, 'Title').fill('EU summit');
+  await clickButton(app, 'Save');
+  await expect(app.getByText('Event created')).toBeVisible();
+  const { body } = await newsroom.owner.get(eventsPath);
+  expect(body.items).toMatchObject([{ title: 'EU summit' }]);
+});
+
 test("saving an edit preserves a colleague's change to another field", async ({
   newsroom,
   openApp,

@@ -78,11 +78,11 @@ async function storeEffectiveStatus(
   );
 }
 
-/** Returns the new event's id. An event whose `startsAt` has passed is live immediately. */
+/** Returns the id of the new event, or of the one that has `clientId`. An event whose `startsAt` has passed is live immediately. */
 export async function createEvent(
   context: AppContext,
   { orgId, userId }: OrgActor,
-  newEvent: NewEvent,
+  { clientId, ...newEvent }: NewEvent,
 ): Promise<string> {
   const settings = await mergeSettings(
     context.db,
@@ -92,9 +92,17 @@ export async function createEvent(
   const now = context.clock.now();
   const eventId = await context.db.runTransaction(async db => {
     const { id } = await db.queryOne<{ id: string }>(
-      `INSERT INTO events (${SETTINGS_COLUMNS}, org_id, created_by, created_at, embed_key, stamp, latest_stamp)
-       SELECT ${SETTINGS_PARAMETERS}, $12, $13, $14, $15, stamp, stamp FROM get_clock_stamp() stamp RETURNING id`,
-      [...toSettingsValues(settings), orgId, userId, now, generateKey()],
+      `INSERT INTO events (${SETTINGS_COLUMNS}, org_id, created_by, created_at, embed_key, client_id, stamp, latest_stamp)
+       SELECT ${SETTINGS_PARAMETERS}, $12, $13, $14, $15, $16, stamp, stamp FROM get_clock_stamp() stamp
+       ON CONFLICT (org_id, created_by, client_id) DO UPDATE SET client_id = excluded.client_id RETURNING id`,
+      [
+        ...toSettingsValues(settings),
+        orgId,
+        userId,
+        now,
+        generateKey(),
+        clientId,
+      ],
     );
     await storeEffectiveStatus(db, id, now);
     return id;

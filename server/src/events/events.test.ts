@@ -20,6 +20,14 @@ describe('creating an event', () => {
     });
   });
 
+  test('a repeated clientId returns the same event', async ({ newsroom }) => {
+    const [firstEvent, secondEvent] = await Promise.all([
+      newsroom.createEvent({ clientId: 'form-1' }),
+      newsroom.createEvent({ clientId: 'form-1' }),
+    ]);
+    expect(secondEvent.id).toBe(firstEvent.id);
+  });
+
   test.for([
     { field: 'title', value: 'ab', expected: 'At least 3 characters' },
     {

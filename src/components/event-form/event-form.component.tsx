@@ -2,6 +2,7 @@ import type { EventRecord, EventSettings } from '@pressrow/contract/event.type';
 import type { Match } from '@pressrow/contract/sports.type';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import { Banner } from '@/src/components/ui/banner';
 import { Button } from '@/src/components/ui/button';
 import { FormError, useSchemaForm } from '@/src/components/ui/form';
@@ -32,6 +33,7 @@ export function EventForm({ event, match }: EventFormProps): ReactNode {
   const [initialValues] = useState<EventSettings>(
     () => event ?? createDefaultValues(match),
   );
+  const [clientId] = useState(() => generateUuid());
   const { control, formState, getValues, resetField, setValue, submit } =
     useSchemaForm({
       schema: eventFormSchema,
@@ -55,13 +57,22 @@ export function EventForm({ event, match }: EventFormProps): ReactNode {
     }
   }
 
+  async function createEvent(values: EventSettings): Promise<void> {
+    const { create, edit } = useEvents.getState();
+    const createdEvent = await create({ ...values, clientId });
+    // After a lost response, `createdEvent` has the values of the earlier attempt.
+    const changedFields = pickChangedFields(createdEvent, values);
+    if (Object.keys(changedFields).length > 0)
+      await edit(createdEvent.id, changedFields);
+  }
+
   async function saveEvent(formValues: EventSettings): Promise<void> {
     const values = clearHiddenFields(formValues);
     if (event)
       await useEvents
         .getState()
         .edit(event.id, pickChangedFields(initialValues, values));
-    else await useEvents.getState().create(values);
+    else await createEvent(values);
     showToast(t(event ? 'eventForm.saved' : 'eventForm.created'));
     leavePage();
   }
