@@ -1,6 +1,6 @@
 import { canReopen } from '@pressrow/contract/event-rules';
 import { PURGE_AFTER_DAYS, REOPEN_HOURS } from '@pressrow/contract/limits';
-import { DAY } from '@pressrow/contract/time';
+import { DAY, HOUR } from '@pressrow/contract/time';
 import type { AppContext } from '../context.type';
 import { runEventTransaction } from '../live/event-transaction';
 import type { EventTransaction } from '../live/live.type';
@@ -10,6 +10,9 @@ import { RuleViolationError } from '../platform/http-error';
 import type { Job } from '../platform/jobs';
 import { EVENT_LIST_TOPIC, type EventListNotification } from './event.changes';
 import { updateEventRow } from './event.service';
+
+/** The cascading delete of an event with millions of messages exceeds the pool's query timeout. */
+const PURGE_TIMEOUT_MS = HOUR;
 
 // Each transition succeeds when the event already has its target status, so that a request can be retried.
 
@@ -112,6 +115,7 @@ export async function purgeEvent(
     const event = await db.queryOptional<{ orgId: string }>(
       'DELETE FROM events WHERE id = $1 AND deleted_at <= $2 RETURNING org_id AS "orgId"',
       [eventId, deletedBefore],
+      PURGE_TIMEOUT_MS,
     );
     await releaseMedia(
       context,

@@ -6,8 +6,12 @@ import type { Logger } from './logger';
 /** The pool or one transaction. `bigint` columns are returned as numbers. */
 export interface Queryable {
   queryRows<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
-  /** Returns the first row, or undefined when there is none. */
-  queryOptional<Row>(sql: string, values?: unknown[]): Promise<Row | undefined>;
+  /** Returns the first row, or undefined when there is none. `timeoutMs` replaces the pool's query timeout. */
+  queryOptional<Row>(
+    sql: string,
+    values?: unknown[],
+    timeoutMs?: number,
+  ): Promise<Row | undefined>;
   /** Returns the first row, and throws when there is none. */
   queryOne<Row>(sql: string, values?: unknown[]): Promise<Row>;
   /** Returns the affected row count. */
@@ -80,12 +84,18 @@ export function createPool(
 }
 
 function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
-  function runQuery(sql: string, values?: unknown[]): Promise<pg.QueryResult> {
-    return client.query(sql, values).catch(rethrowDatabaseError);
+  function runQuery(
+    sql: string,
+    values?: unknown[],
+    timeoutMs?: number,
+  ): Promise<pg.QueryResult> {
+    const query = { text: sql, values, query_timeout: timeoutMs };
+    return client.query(query).catch(rethrowDatabaseError);
   }
   return {
     queryRows: async (sql, values) => (await runQuery(sql, values)).rows,
-    queryOptional: async (sql, values) => (await runQuery(sql, values)).rows[0],
+    queryOptional: async (sql, values, timeoutMs) =>
+      (await runQuery(sql, values, timeoutMs)).rows[0],
     async queryOne(sql, values) {
       const [row] = (await runQuery(sql, values)).rows;
       if (!row) throw new Error(`Expected 1 row, received 0: ${sql}`);
