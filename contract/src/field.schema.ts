@@ -99,9 +99,9 @@ export const callerKey = line({ min: 1, max: 200 }).max(200);
 
 export const email = Joi.string()
   .trim()
-  .lowercase()
   .max(254)
-  .custom(cleanText)
+  // Joi's `lowercase()` uses the default locale, and Turkish maps "I" to "ı".
+  .custom((typed: string) => cleanText(typed).toLowerCase())
   .email({ tlds: false });
 
 export const webAddress = line({ min: 1, max: 2000 })

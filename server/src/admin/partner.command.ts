@@ -15,7 +15,7 @@ const partnerStatusSchema = Joi.object<{
 }>({
   orgId: id.required(),
   status: Joi.string()
-    .lowercase()
+    .insensitive()
     .valid(...PARTNER_STATUSES)
     .required(),
 });

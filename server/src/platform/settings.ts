@@ -52,8 +52,12 @@ const settingsSchema = Joi.object<Settings>({
     .valid('debug', 'info', 'warn', 'error', 'silent')
     .default('info'),
   FEED_ALLOW_HOSTS: text
-    .lowercase()
-    .custom((hosts: string) => hosts.split(/[\s,]+/).filter(Boolean))
+    .custom((hosts: string) =>
+      hosts
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
     .default([]),
   META_GRAPH_VERSION: text
     .pattern(/^v\d+\.\d+$/, 'look like v25.0')

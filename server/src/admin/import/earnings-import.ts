@@ -21,7 +21,7 @@ const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
 const parseStatus = createSchemaParser(
   Joi.string<Earning['status']>()
-    .lowercase()
+    .insensitive()
     .valid(...EARNING_STATUSES),
 );
 
