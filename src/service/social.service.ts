@@ -23,8 +23,9 @@ import type { ListSource } from './feed-list.service';
 export interface SocialService {
   fetchStatus(): Promise<SocialStatus>;
   updateSettings(changes: Partial<SocialSettings>): Promise<SocialStatus>;
-  muteAuthor(name: string): Promise<SocialStatus>;
-  unmuteAuthor(name: string): Promise<SocialStatus>;
+  /** Returns the entries that this added to `mutedAuthors`, as the server normalized them. */
+  muteAuthor(name: string): Promise<string[]>;
+  unmuteAuthors(names: string[]): Promise<SocialStatus>;
   stopAutoPost(): Promise<SocialStatus>;
   saveRule(
     ruleId: string | undefined,
@@ -78,12 +79,17 @@ export function createSocialService(
     updateSettings: changes => api.patch(`${eventPath}/social`, changes),
     async muteAuthor(name) {
       const { mutedAuthors } = await service.fetchStatus();
-      return service.updateSettings({ mutedAuthors: [...mutedAuthors, name] });
+      const status = await service.updateSettings({
+        mutedAuthors: [...mutedAuthors, name],
+      });
+      return status.mutedAuthors.filter(
+        mutedName => !mutedAuthors.includes(mutedName),
+      );
     },
-    async unmuteAuthor(name) {
+    async unmuteAuthors(names) {
       const { mutedAuthors } = await service.fetchStatus();
       return service.updateSettings({
-        mutedAuthors: mutedAuthors.filter(mutedName => mutedName !== name),
+        mutedAuthors: mutedAuthors.filter(name => !names.includes(name)),
       });
     },
     stopAutoPost: () => api.post(`${eventPath}/social/stop-auto-post`),

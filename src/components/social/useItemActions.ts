@@ -80,10 +80,10 @@ export function useItemActions({
           item => item.state === 'new' && getAuthorMuteName(item) === name,
         )
         .map(item => item.id);
-      await service.muteAuthor(name);
+      const addedNames = await service.muteAuthor(name);
       await reload();
       showUndoToast(t('social.item.muted', { name }), async () => {
-        await service.unmuteAuthor(name);
+        await service.unmuteAuthors(addedNames);
         if (itemIds.length > 0)
           await service.applyBulkAction(itemIds, 'restore');
       });
