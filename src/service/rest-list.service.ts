@@ -42,6 +42,8 @@ export function createRestList<Result extends RestPage>(
   });
   let lastRequest = Promise.resolve();
   let upsertCount = 0;
+  /** `loadMore` repeats it, because a list's Retry button calls `loadMore` whenever there is a next page. */
+  let failedRequest: (() => Promise<Result>) | null = null;
 
   function updateState(patch: Partial<RestListState<Result>>): void {
     state.set({ ...state.current(), ...patch });
@@ -89,11 +91,13 @@ export function createRestList<Result extends RestPage>(
     if (!state.current().items) updateState({ failure: null });
     try {
       const response = await fetchPages();
+      failedRequest = null;
       // `response` may lack an item that was upserted meanwhile. That upsert has queued a reload.
       if (upsertCount !== initialUpsertCount) return;
       showResponse(response, null);
       cacheEntry?.write(response);
     } catch (failure) {
+      failedRequest = fetchPages;
       updateState({ failure });
     }
   }
@@ -113,7 +117,7 @@ export function createRestList<Result extends RestPage>(
     current: state.current,
     subscribe: state.subscribe,
     reload: () => enqueueRequest(refetchPages),
-    loadMore: () => enqueueRequest(fetchNextPage),
+    loadMore: () => enqueueRequest(failedRequest ?? fetchNextPage),
     upsertItem(item) {
       upsertCount++;
       const shownItems = state.current().items ?? [];

@@ -67,6 +67,18 @@ test('loadMore retries a failed first page', async () => {
   expect(list.current()).toMatchObject({ items: [{ id: 'a' }], failure: null });
 });
 
+test('loadMore retries a failed reload', async () => {
+  const serverIds = ['b', 'c', 'd'];
+  const loadPage = createLoader(serverIds);
+  const list = createRestList(loadPage);
+  await list.reload();
+  serverIds.unshift('a');
+  loadPage.mockRejectedValueOnce(new Error('Network error'));
+  await list.reload();
+  await list.loadMore();
+  expect(getIds(list)).toContain('a');
+});
+
 test('upsertItem shows a created item before the reload finishes', async () => {
   const list = createRestList(createLoader(['b']));
   await list.reload();
