@@ -16,12 +16,13 @@ test(
     const proxy = await startTcpProxy(() => target);
     url.host = `127.0.0.1:${proxy.port}`;
     const recipients: string[] = [];
+    let hasOutageStarted = false;
     const server = await startTestServer({
       env: { DATABASE_URL: url.href },
       mailer: {
         async sendMail({ to }) {
-          if (recipients.length === 0) proxy.blockConnections(() => true);
           recipients.push(to);
+          await waitUntil(() => hasOutageStarted, RECOVERY_TIMEOUT_MS);
         },
       },
     });
@@ -35,6 +36,9 @@ test(
       name: 'First',
       ownerEmail: 'first@gazette.test',
     });
+    await waitUntil(() => recipients.length > 0, RECOVERY_TIMEOUT_MS);
+    proxy.blockConnections(() => true);
+    hasOutageStarted = true;
     await waitUntil(
       () =>
         server.logLines.some(line => line.includes('Failed to complete jobs')),
