@@ -21,8 +21,6 @@ export interface Api {
   patch<Reply>(path: string, body: object): Promise<Reply>;
   delete<Reply>(path: string, query?: object): Promise<Reply>;
   accessToken(): string | undefined;
-  /** Replaces an access token that was turned down, unless that has been done already. */
-  refresh(refusedToken: string): Promise<void>;
 }
 
 export function createApi(serverUrl: string, tokens: TokenKeeper): Api {
@@ -45,7 +43,8 @@ export function createApi(serverUrl: string, tokens: TokenKeeper): Api {
     }
   }
 
-  async function refresh(refusedToken: string): Promise<void> {
+  /** Replaces `refusedToken`, unless another request has already done so. */
+  async function refreshAccessToken(refusedToken: string): Promise<void> {
     const held = tokens.current();
     if (held?.accessToken === refusedToken)
       refreshing ??= renew(held.refreshToken);
@@ -65,7 +64,7 @@ export function createApi(serverUrl: string, tokens: TokenKeeper): Api {
       return await send<Reply>(serverUrl, call, token);
     } catch (failure) {
       if (!isRefusal(failure, 401)) throw failure;
-      await refresh(token);
+      await refreshAccessToken(token);
       return send<Reply>(serverUrl, call, requireToken());
     }
   }
@@ -78,6 +77,5 @@ export function createApi(serverUrl: string, tokens: TokenKeeper): Api {
     patch: (path, body) => request({ method: 'PATCH', path, body }),
     delete: (path, query) => request({ method: 'DELETE', path, query }),
     accessToken: () => tokens.current()?.accessToken,
-    refresh,
   };
 }
