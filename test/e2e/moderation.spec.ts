@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { createReader, insertMessages, listTexts } from '../helpers/chat';
 import {
   clickButton,
@@ -263,6 +264,27 @@ test('one confirmation approves a backlog that takes several requests', async ({
   await clickSheetButton(app, 'Approve 285');
   await expect(app.getByRole('tab', { name: 'Live 285' })).toBeVisible();
   await expect(app.getByRole('tab', { name: 'Pending 15' })).toBeVisible();
+});
+
+test('leaving the console stops a backlog approval after its current request', async ({
+  server,
+  newsroom,
+  openApp,
+}) => {
+  const event = await newsroom.createLiveEvent();
+  await insertMessages(server.db, event.id, 300, 'pending');
+  const app = await openApp(newsroom.owner);
+  const heldRequests: Route[] = [];
+  await app.route('**/approve-backlog', route => heldRequests.push(route));
+  await openConsole(app, event, 'Chat');
+  await clickButton(app, 'Approve 285 unflagged');
+  await clickSheetButton(app, 'Approve 285');
+  await expect.poll(() => heldRequests.length).toBe(1);
+  await clickButton(app, 'Back');
+  await expect(app.getByText('0 of 285 approved')).toHaveCount(0);
+
+  await heldRequests[0]!.continue();
+  await expect(app.getByText('250 approved')).toBeVisible();
 });
 
 test('opening the chat clears the unread count in the events list', async ({

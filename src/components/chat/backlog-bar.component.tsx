@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/src/components/ui/button';
@@ -36,6 +36,9 @@ export function BacklogBar({
   const [progress, setProgress] = useState<Progress | null>(null);
   const [isStopping, setIsStopping] = useState(false);
   const controller = useRef<AbortController>(null);
+
+  // Unread messages must not keep going live once the Stop button has been unmounted.
+  useEffect(() => () => controller.current?.abort(), []);
 
   async function runApproval({
     backlog: totalCount,
