@@ -200,6 +200,22 @@ describe('a deleted event', () => {
     expect(await countRows()).toBe(0);
   });
 
+  test('is not due for a purge while one is running', async ({
+    server,
+    newsroom,
+  }) => {
+    const event = await newsroom.createLiveEvent();
+    await newsroom.owner.delete(`/events/${event.id}`);
+    const { dueRowsSql } = server.context.jobs.find(
+      job => job.name === 'purge_event',
+    )!;
+    const dueRows = await server.db.runTransaction(async db => {
+      await db.execute('DELETE FROM events WHERE id = $1', [event.id]);
+      return server.db.queryRows(dueRowsSql, [getTimeFromNow(31 * DAY)]);
+    });
+    expect(dueRows).not.toContainEqual({ id: event.id });
+  });
+
   test('cannot be restored after the owner purges it', async ({ newsroom }) => {
     const event = await newsroom.createLiveEvent();
     await newsroom.owner.delete(`/events/${event.id}`);

@@ -148,7 +148,9 @@ export function createLifecycleJobs(context: AppContext): Job[] {
     },
     {
       name: 'purge_event',
-      dueRowsSql: `SELECT id FROM events WHERE deleted_at <= $1::timestamptz - interval '${PURGE_AFTER_DAYS * 24} hours'`,
+      // Skips an event that is being purged. Otherwise each sweep would leave one more worker waiting for its lock.
+      dueRowsSql: `SELECT id FROM events WHERE deleted_at <= $1::timestamptz - interval '${PURGE_AFTER_DAYS * 24} hours'
+        FOR KEY SHARE SKIP LOCKED`,
       async processRow(eventId) {
         await purgeEvent(
           context,
