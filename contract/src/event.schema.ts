@@ -5,7 +5,7 @@ import {
   PBP_MODES,
   TOPICS,
   type EventSettings,
-  type EventShelf,
+  type EventListName,
   type NewEvent,
 } from './event.type';
 import {
@@ -48,7 +48,7 @@ export const newEventSchema = eventEditSchema
   .append<NewEvent>({ clientId: callerKey });
 
 export interface EventQuery extends Paging {
-  status?: EventShelf;
+  status?: EventListName;
   /** `newest` is by time of creation, and `earliest` by `startsAt`. */
   order: 'newest' | 'earliest';
 }

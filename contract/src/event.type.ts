@@ -63,8 +63,8 @@ export interface LiveEvent extends EventRecord {
 }
 
 /** The `?status=` of the events list. */
-export type EventShelf = EventStatus | 'deleted';
+export type EventListName = EventStatus | 'deleted';
 
 export interface EventPage extends Page<LiveEvent> {
-  counts: Record<EventShelf, number>;
+  counts: Record<EventListName, number>;
 }

@@ -2,7 +2,7 @@ import type { Page } from '@pressrow/contract/api.type';
 import {
   EVENT_STATUSES,
   type EventRecord,
-  type EventShelf,
+  type EventListName,
   type LiveEvent,
 } from '@pressrow/contract/event.type';
 
@@ -11,13 +11,13 @@ interface EventList extends Page<LiveEvent> {
   count: number;
 }
 
-export type EventLists = Partial<Record<EventShelf, EventList>>;
+export type EventLists = Partial<Record<EventListName, EventList>>;
 
 export const EVENT_LIST_NAMES = [...EVENT_STATUSES, 'deleted'] as const;
 
 function mapLists(
   lists: EventLists,
-  mapItems: (items: LiveEvent[], listName: EventShelf) => LiveEvent[],
+  mapItems: (items: LiveEvent[], listName: EventListName) => LiveEvent[],
 ): EventLists {
   const mappedLists: EventLists = {};
   for (const listName of EVENT_LIST_NAMES) {
@@ -33,7 +33,7 @@ function mapLists(
   return mappedLists;
 }
 
-function getListName(event: EventRecord): EventShelf {
+function getListName(event: EventRecord): EventListName {
   return event.deletedAt ? 'deleted' : event.status;
 }
 

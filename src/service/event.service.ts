@@ -1,7 +1,7 @@
 import type {
   EventPage,
   EventSettings,
-  EventShelf,
+  EventListName,
   LiveEvent,
   NewEvent,
 } from '@pressrow/contract/event.type';
@@ -14,7 +14,7 @@ export type EventStep = 'go-live' | 'end' | 'reopen' | 'restore';
 export async function listEvents(
   api: Api,
   orgId: string,
-  status: EventShelf,
+  status: EventListName,
   size: number,
   cursor?: string,
 ): Promise<EventPage> {

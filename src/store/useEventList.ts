@@ -1,10 +1,10 @@
-import type { EventShelf, LiveEvent } from '@pressrow/contract/event.type';
+import type { EventListName, LiveEvent } from '@pressrow/contract/event.type';
 import type { ListControls, ListState } from '@/src/types/list.type';
 import { useEvents } from './useEvents';
 
 /** Returns the events with `status`, in the form that `PagedList` takes. */
 export function useEventList(
-  status: EventShelf,
+  status: EventListName,
 ): ListState<LiveEvent> & ListControls {
   const { lists, failure, reload, loadMore } = useEvents();
   const { items = null, next = null } = lists[status] ?? {};

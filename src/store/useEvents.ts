@@ -3,7 +3,7 @@ import {
   EVENT_STATUSES,
   type EventRecord,
   type EventSettings,
-  type EventShelf,
+  type EventListName,
   type EventStatus,
   type LiveEvent,
   type NewEvent,
@@ -37,7 +37,7 @@ interface EventsState {
   /** Shows the cached lists until the server responds. */
   loadCache(): Promise<void>;
   reload(): Promise<void>;
-  loadMore(listName: EventShelf): Promise<void>;
+  loadMore(listName: EventListName): Promise<void>;
   /** Applies a frame from the organisation's socket. */
   applyChanges(changes: Change[]): void;
   create(event: NewEvent): Promise<LiveEvent>;
@@ -54,7 +54,7 @@ const orgId = (): string => currentMember().membership.orgId;
 const cacheKey = (): string => `${orgId()}/events`;
 
 export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
-  const listSizes: Partial<Record<EventShelf, number>> = {};
+  const listSizes: Partial<Record<EventListName, number>> = {};
   const latestStamps = new Map<string, number>();
   const staleEventIds = new Set<string>();
   // Orders loads and changes, so that a slow response never overwrites a later change.
@@ -70,7 +70,7 @@ export const useEvents = createScoped<EventsState>((set, get, isCurrent) => {
     currentMember().session.cache.write(cacheKey(), lists);
   }
 
-  async function loadList(listName: EventShelf): Promise<EventLists> {
+  async function loadList(listName: EventListName): Promise<EventLists> {
     const { counts, ...page } = await events.listEvents(
       api(),
       orgId(),

@@ -2,7 +2,7 @@ import type { EventQuery } from '@pressrow/contract/event.schema';
 import type {
   EventPage,
   EventRecord,
-  EventShelf,
+  EventListName,
   LiveEvent,
 } from '@pressrow/contract/event.type';
 import { aggregateAsJson, buildPage } from '../platform/pagination';
@@ -24,7 +24,7 @@ export const EVENT_COLUMNS = `events.id, events.position, events.org_id AS "orgI
 const MEMBER_EVENT_COLUMNS = `${EVENT_COLUMNS}, count_live_viewers(events.id) AS "liveViewers",
   count_unread_chat(events.id, $1) AS "unreadChat"`;
 
-const STATUS_FILTER_SQL: Record<EventShelf | 'all', string> = {
+const STATUS_FILTER_SQL: Record<EventListName | 'all', string> = {
   all: 'deleted_at IS NULL',
   live: "deleted_at IS NULL AND status = 'live'",
   scheduled: "deleted_at IS NULL AND status = 'scheduled'",
