@@ -10,7 +10,7 @@ import type { Api } from './api.service';
 
 export type EventStep = 'go-live' | 'end' | 'reopen' | 'restore';
 
-/** The first `size` events of a shelf, however many pages that takes. */
+/** Returns the first `size` events of the list `status`, however many pages that takes. */
 export async function listEvents(
   api: Api,
   orgId: string,
