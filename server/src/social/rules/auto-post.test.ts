@@ -67,6 +67,25 @@ test('the backlog stays unposted, and new items post once each, 30 s apart, acro
   expect(second).toMatchObject({ origin: 'auto-post', authorId: null });
 });
 
+test('an article that was pasted before its feed listed it is not auto-posted', async ({
+  social,
+  networks,
+}) => {
+  await social.createRule({
+    sources: [networks.getFeedUrl('wire')],
+    autoPost: true,
+  });
+  const { id } = networks.addPost({
+    network: 'news',
+    handle: 'wire',
+    text: 'Pasted',
+  });
+  await social.pasteLink(networks.getArticleUrl(id));
+  addStories(networks, ['Not pasted']);
+  await social.pollSources();
+  expect(await listPostedTexts(social)).toEqual(['Not pasted']);
+});
+
 test('all of an event’s rules share one slot', async ({ social, networks }) => {
   for (const handle of ['one', 'two'])
     await social.createRule({

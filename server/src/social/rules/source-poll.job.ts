@@ -16,6 +16,7 @@ import {
   sanitizeItems,
   type SanitizedItem,
 } from '../stream/item-storage';
+import { findPastedEntries } from '../stream/pasted-link.service';
 import { refreshAutoPostQueue, runAutoPost } from './auto-post.service';
 import { createMuteMatcher } from './item-matchers';
 import { getSocialSettings } from './rule.queries';
@@ -95,21 +96,25 @@ async function storeSourceItems(
     [event.id, source.network, items.map(item => item.externalId), source.key],
   );
   const knownIds = new Set(knownRows.map(row => row.externalId));
+  const newItems = items.filter(item => !knownIds.has(item.externalId));
+  const pastedEntries = await findPastedEntries(db, event.id, newItems);
   const matchesMute = createMuteMatcher(await getSocialSettings(db, event.id));
   const acceptsAutoPost = source.cursor !== null && event.status === 'live';
   const insertedIds = await insertItems(
     transaction,
-    items
-      .filter(item => !knownIds.has(item.externalId))
-      .map(item => {
-        const isMuted = matchesMute(item);
-        return {
-          ...item,
-          sourceKeys: [source.key],
-          state: isMuted ? 'dismissed' : 'new',
-          isAutoEligible: acceptsAutoPost && !isMuted && !item.holdReason,
-        };
-      }),
+    newItems.map(item => {
+      const isMuted = matchesMute(item);
+      return {
+        ...item,
+        sourceKeys: [source.key],
+        state: isMuted ? 'dismissed' : 'new',
+        isAutoEligible:
+          acceptsAutoPost &&
+          !isMuted &&
+          !item.holdReason &&
+          !pastedEntries.includes(item),
+      };
+    }),
   );
   return [...insertedIds, ...knownRows.flatMap(row => row.updatedId ?? [])];
 }

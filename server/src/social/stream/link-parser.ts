@@ -129,7 +129,7 @@ const LINK_PARSERS: Record<Exclude<SocialNetwork, 'news'>, LinkParser> = {
   reddit: parseRedditLink,
 };
 
-function toWebPageLink(url: URL): ItemLink {
+export function toWebPageLink(url: URL): ItemLink {
   for (const name of [...url.searchParams.keys()])
     if (TRACKING_PARAMETER.test(name)) url.searchParams.delete(name);
   return {

@@ -16,7 +16,7 @@ import {
   ItemGoneError,
   updateItemState,
 } from './item.queries';
-import { parsePastedLink } from './link-parser';
+import { parsePastedLink, toWebPageLink } from './link-parser';
 import { expandShortLink } from './short-link';
 
 const ITEM_BY_LINK_SQL = buildItemQuery(
@@ -67,6 +67,26 @@ async function resolveFeedEntry(
     [eventId, link.permalink],
   );
   return { ...link, ...entry };
+}
+
+/** Returns the feed entries among `items` whose web page is already a pasted item of the event. */
+export async function findPastedEntries(
+  db: Queryable,
+  eventId: string,
+  items: ItemLink[],
+): Promise<ItemLink[]> {
+  const entries = items.filter(
+    item => item.network === 'news' && item.permalink,
+  );
+  if (entries.length === 0) return [];
+  const getPageId = ({ permalink }: ItemLink): string =>
+    toWebPageLink(new URL(permalink)).externalId;
+  const pastedRows = await db.queryRows<Pick<ItemLink, 'externalId'>>(
+    `SELECT external_id AS "externalId" FROM social_items WHERE event_id = $1 AND network = 'news' AND external_id = ANY($2)`,
+    [eventId, entries.map(getPageId)],
+  );
+  const pastedIds = new Set(pastedRows.map(row => row.externalId));
+  return entries.filter(entry => pastedIds.has(getPageId(entry)));
 }
 
 /** Stores the linked post as an item, or as a plain link if its network cannot be read. A dismissed item becomes new again. */
