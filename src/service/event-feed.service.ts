@@ -14,7 +14,7 @@ import {
   type Row,
 } from './feed-list.service';
 import type { Session } from './session.service';
-import type { Change } from './socket-line.service';
+import type { Change } from './socket-transport.service';
 import { createSocket, type Socket } from './socket.service';
 
 interface EventState {

@@ -13,7 +13,7 @@ import { createObservable } from '@/src/libs/observable';
 import type { Observed, Unsubscribe } from '@/src/types/device.type';
 import type { ListControls, ListState } from '@/src/types/list.type';
 import type { Api } from './api.service';
-import type { Change } from './socket-line.service';
+import type { Change } from './socket-transport.service';
 import type { Socket } from './socket.service';
 import type { Cache } from './storage.service';
 

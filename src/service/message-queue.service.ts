@@ -13,7 +13,7 @@ import type { Observed } from '@/src/types/device.type';
 import type { ListControls, ListState } from '@/src/types/list.type';
 import { fetchMessages } from './chat.service';
 import type { EventFeed } from './event-feed.service';
-import type { Change } from './socket-line.service';
+import type { Change } from './socket-transport.service';
 
 type HoldReason = 'touch' | 'scroll' | 'sheet' | 'selection';
 

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createEmitter } from '../libs/observable';
 import type { Api } from './api.service';
 import { startQueueNotifier } from './queue-notifier.service';
-import type { Change } from './socket-line.service';
+import type { Change } from './socket-transport.service';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

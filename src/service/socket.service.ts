@@ -7,7 +7,11 @@ import { isRefusal, NoReply } from '@/src/libs/failure';
 import { createEmitter, createObservable } from '@/src/libs/observable';
 import type { Observed, Unsubscribe } from '@/src/types/device.type';
 import type { Session } from './session.service';
-import { openLine, type Change, type Line } from './socket-line.service';
+import {
+  openTransport,
+  type Change,
+  type Transport,
+} from './socket-transport.service';
 
 /** `refused` is final: the subject is gone, or no longer this user's to see. */
 export type Connection = 'connecting' | 'ready' | 'reconnecting' | 'refused';
@@ -16,7 +20,7 @@ export interface Socket {
   connection: Observed<Connection>;
   /** Connects, and keeps connected until the returned function is called. */
   open(): Unsubscribe;
-  /** Hears `ready` after each connect, and `reset` when lists must be loaded again. */
+  /** Receives `ready` after each connect, and `reset` when lists must be loaded again. */
   listen(listener: (changes: Change[]) => void): Unsubscribe;
   /** Rejects with a `Refusal` or a `NoReply`, the latter at once while not connected. */
   request<Type extends keyof SocketRequests>(
@@ -36,31 +40,32 @@ export function createSocket(
     subject === 'eventId' ? `/events/${id}` : `/orgs/${id}/events`;
   const connection = createObservable<Connection>('connecting');
   const changes = createEmitter<Change[]>();
-  let isWanted = false;
-  let line: Line | null = null;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
+  let shouldConnect = false;
+  let transport: Transport | null = null;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
 
-  function dial(): void {
+  function connectSocket(): void {
     const token = api.accessToken();
-    if (!isWanted || line || !token) return;
-    if (retry) clearTimeout(retry);
-    line = openLine(session.connect(url, ['bearer', token]), {
+    if (!shouldConnect || transport || !token) return;
+    if (reconnectTimer) clearTimeout(reconnectTimer);
+    transport = openTransport(session.connect(url, ['bearer', token]), {
       onChanges(frame) {
         if (frame.some(change => change.type === 'ready')) {
-          failures = 0;
+          failureCount = 0;
           connection.set('ready');
         }
         changes.emit(frame);
       },
-      onDrop: (code = 0) => recover(code - SOCKET_CLOSE_BASE, token),
+      onDisconnect: (code = 0) =>
+        handleDisconnect(code - SOCKET_CLOSE_BASE, token),
     });
   }
 
   function stopReconnecting(): void {
     void session.reloadAccount();
-    isWanted = false;
-    hangUp();
+    shouldConnect = false;
+    closeTransport();
     connection.set('refused');
   }
 
@@ -71,20 +76,20 @@ export function createSocket(
   async function checkAccess(token: string): Promise<void> {
     try {
       await api.get(subjectPath, { limit: 1 });
-      if (api.accessToken() !== token) dial();
+      if (api.accessToken() !== token) connectSocket();
     } catch (error) {
-      if (isWanted && isRefusal(error, 403, 404)) stopReconnecting();
+      if (shouldConnect && isRefusal(error, 403, 404)) stopReconnecting();
     }
   }
 
-  function recover(status: number, token: string): void {
-    line = null;
+  function handleDisconnect(status: number, token: string): void {
+    transport = null;
     if (status === 403 || status === 404) {
       stopReconnecting();
       return;
     }
     const hasHandshakeFailed = connection.current() !== 'ready';
-    retry = setTimeout(dial, reconnectDelay(++failures));
+    reconnectTimer = setTimeout(connectSocket, reconnectDelay(++failureCount));
     connection.set('reconnecting');
     if (hasHandshakeFailed || status === 401) void checkAccess(token);
     const hasNewRole = status === 409;
@@ -92,25 +97,25 @@ export function createSocket(
       void session.reloadAccount();
       changes.emit([{ type: 'reset' }]);
       // Only a first failure skips the delay, so that a server that keeps closing still gets the backoff.
-      if (failures === 1) dial();
+      if (failureCount === 1) connectSocket();
     }
   }
 
-  function wake(isBack: boolean): void {
-    if (!isBack) return;
+  function handleResume(hasResumed: boolean): void {
+    if (!hasResumed) return;
     if (connection.current() === 'ready') {
-      line?.probe();
+      transport?.sendPing();
       return;
     }
-    hangUp();
-    failures = 0;
-    dial();
+    closeTransport();
+    failureCount = 0;
+    connectSocket();
   }
 
-  function hangUp(): void {
-    if (retry) clearTimeout(retry);
-    line?.hangUp();
-    line = null;
+  function closeTransport(): void {
+    if (reconnectTimer) clearTimeout(reconnectTimer);
+    transport?.close();
+    transport = null;
   }
 
   return {
@@ -118,21 +123,21 @@ export function createSocket(
     listen: changes.subscribe,
     open() {
       const subscriptions = [
-        device.online.subscribe(wake),
-        device.foreground.subscribe(wake),
+        device.online.subscribe(handleResume),
+        device.foreground.subscribe(handleResume),
       ];
-      isWanted = true;
-      dial();
+      shouldConnect = true;
+      connectSocket();
       return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
-        isWanted = false;
-        hangUp();
+        shouldConnect = false;
+        closeTransport();
         connection.set('connecting');
       };
     },
     request: (type, data) =>
-      line && connection.current() === 'ready'
-        ? line.request(type, data)
+      transport && connection.current() === 'ready'
+        ? transport.request(type, data)
         : Promise.reject(new NoReply()),
   };
 }

@@ -24,7 +24,7 @@ import { throttle } from '@/src/libs/throttle';
 import type { Api } from '@/src/service/api.service';
 import { saveReadMark } from '@/src/service/chat.service';
 import * as events from '@/src/service/event.service';
-import type { Change } from '@/src/service/socket-line.service';
+import type { Change } from '@/src/service/socket-transport.service';
 import { createScoped } from './createScoped';
 import { currentMember } from './useSession';
 
