@@ -44,7 +44,11 @@ function BottomTabs(): ReactNode {
   const unreadCount = useObserved(useSupport().unreadReplies);
   const unreadOptions = unreadCount > 0 && {
     tabBarBadge: unreadCount,
-    tabBarBadgeStyle: { color: colors['on-primary'] },
+    tabBarBadgeStyle: {
+      color: colors['on-primary'],
+      fontFamily: 'Inter-SemiBold',
+      fontSize: 12,
+    },
     tabBarAccessibilityLabel: t('support.unreadTab', { count: unreadCount }),
   };
   return (
